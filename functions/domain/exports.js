@@ -1,0 +1,51 @@
+import { getCreationFields } from './events.js';
+
+export const EXPORT_STATUSES = [
+  'draft',
+  'qc_pending',
+  'qc_passed',
+  'qc_failed',
+  'shipped',
+];
+
+// The statuses from which each transition is possible. An archived export allows none.
+export const EXPORT_SOURCE_STATUSES = {
+  edit: ['draft', 'qc_pending', 'qc_passed', 'qc_failed'],
+  archive: ['draft', 'qc_pending', 'qc_passed', 'qc_failed'],
+  submit: ['draft'],
+  inspect: ['qc_pending', 'qc_passed', 'qc_failed'],
+  ship: ['qc_passed'],
+};
+
+export function isExportTransitionAllowed(exportOrder, transition) {
+  return (
+    !exportOrder.isArchived &&
+    EXPORT_SOURCE_STATUSES[transition].includes(exportOrder.status)
+  );
+}
+
+export const NO_INSPECTION_FIELDS = {
+  latestQcRecordId: null,
+  latestQcAt: null,
+  isAwaitingReview: false,
+};
+
+export function getNewExportFields(context) {
+  return {
+    ...getCreationFields(context),
+    ...NO_INSPECTION_FIELDS,
+    number: null,
+    status: 'draft',
+    isArchived: false,
+    shippedAt: null,
+  };
+}
+
+/** Returns the stored fields that exist so that queries can select on them. */
+export function getDerivedExportFields(exportOrder) {
+  const isOpen = !exportOrder.isArchived && exportOrder.status !== 'shipped';
+  return {
+    isOpen,
+    openItemIds: isOpen ? exportOrder.lines.map(line => line.itemId) : [],
+  };
+}

@@ -1,0 +1,47 @@
+// The text of each validation issue, in i18next syntax. Forms and ERP row errors both show it.
+export const VALIDATION_MESSAGES = {
+  required: 'This is required.',
+  invalidValue: 'This value is not valid.',
+  invalidOption: 'Choose one of: {{options}}.',
+  textTooLong: 'Use at most {{maxLength}} characters.',
+
+  invalidNumber: 'Enter a number in digits, such as 1250.5.',
+  ambiguousNumber:
+    'Enter {{groupedValue}} or {{decimalValue}}, without the comma.',
+  tooManyDecimals: 'Use at most {{decimalCount}} decimal places.',
+  notPositive: 'Enter more than 0.',
+  negativeNumber: 'Enter 0 or more.',
+  zeroNumber: 'Enter a number other than 0.',
+  numberTooLarge: 'Enter at most {{maxValue}}.',
+  invalidInteger: 'Enter a whole number from {{minValue}} to {{maxValue}}.',
+
+  invalidDate: 'Enter a real date as YYYY-MM-DD.',
+  futureDate: 'Choose today or an earlier date.',
+  pastDate: 'Choose today or a later date.',
+  invalidInstant: 'Enter a date and time with its time zone.',
+  slotNotOnHour: 'Choose a time on the hour.',
+
+  invalidCountry: 'Choose a country from the list.',
+  invalidCurrency: 'Choose a currency from the list.',
+  invalidCoordinates: 'Choose a place on the map.',
+  invalidEmail: 'Enter an email address such as name@company.com.',
+  invalidPhone: 'Enter a full phone number. Start with + for another country.',
+  invalidVersion: 'Enter a version such as 1.4.0.',
+  invalidTimeZone: 'Enter a time zone such as Asia/Dhaka.',
+
+  noLines: 'Add at least one item.',
+  tooManyLines: 'Use at most {{maxCount}} items.',
+  duplicateLine: 'Each item can be listed only once.',
+  exceedsRequestedQty: 'Only {{maxQty}} was requested.',
+  exceedsReturnableQty: 'Only {{maxQty}} can still be returned.',
+
+  duplicateCode: 'Another item already has this code.',
+  duplicateBarcode: 'Item {{itemCode}} already has this barcode.',
+  unitLocked: 'The unit stays {{unit}}, because this item has movements.',
+  unitNotConvertible:
+    'This item is kept in {{itemUnit}}, and {{unit}} does not convert to it.',
+
+  photoRequired: 'Add a photo.',
+  tooManyPhotos: 'Use at most {{maxCount}} photos.',
+  checksIncomplete: 'Mark each of the four checks as Pass or Fail.',
+};
