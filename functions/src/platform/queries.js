@@ -1,0 +1,14 @@
+import { getWhereArguments } from '../../domain/conditions.js';
+import { DEFAULT_TIME_ZONE } from '../../domain/time.js';
+
+export function buildQuery(database, collection, conditions) {
+  return conditions.reduce(
+    (query, condition) => query.where(...getWhereArguments(condition)),
+    database.collection(collection),
+  );
+}
+
+export async function fetchTimeZone(database) {
+  const companySnapshot = await database.doc('appConfig/company').get();
+  return companySnapshot.get('timeZone') ?? DEFAULT_TIME_ZONE;
+}
