@@ -1,0 +1,5 @@
+import { useCachedDocument } from './documents.js';
+
+export function useCompany() {
+  return useCachedDocument('appConfig', 'company');
+}
