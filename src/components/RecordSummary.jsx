@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { AppText } from './AppText.jsx';
+import { Card } from './Card.jsx';
+import { Row } from './layout/Stack.jsx';
+import { RecordBadge } from './RecordBadge.jsx';
+
+/** The first card of a detail screen. Empty entries of `statuses` are skipped. */
+export function RecordSummary({ title, statuses, children }) {
+  return (
+    <Card>
+      <Row justify="space-between" isWrapping>
+        <AppText variant="title" style={styles.title}>
+          {title}
+        </AppText>
+        <Row gap="xs">
+          {statuses.filter(Boolean).map(status => (
+            <RecordBadge key={status} status={status} />
+          ))}
+        </Row>
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+});

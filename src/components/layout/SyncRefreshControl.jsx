@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { useRestartSync, useSyncState } from '../../services/api/syncStatus.js';
+import { useColors } from '../../theme/index.js';
+
+/** On Android, ScrollView passes its content to this element, so other props are forwarded. */
+export function SyncRefreshControl({ onReload, ...refreshControlProps }) {
+  const colors = useColors();
+  const restartSync = useRestartSync();
+  const isSyncing = useSyncState(state => state.isSyncing);
+  const [isPulled, setIsPulled] = useState(false);
+  if (isPulled && !isSyncing) {
+    setIsPulled(false);
+  }
+
+  function handleRefresh() {
+    restartSync();
+    onReload?.();
+    setIsPulled(true);
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isPulled}
+      onRefresh={handleRefresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surfaceElevated}
+      {...refreshControlProps}
+    />
+  );
+}

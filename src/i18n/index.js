@@ -1,0 +1,39 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { VALIDATION_MESSAGES } from '#domain/validationMessages.js';
+import common from './en/common.js';
+import dashboard from './en/dashboard.js';
+import deliveries from './en/deliveries.js';
+import documents from './en/documents.js';
+import exportOrders from './en/exports.js';
+import partners from './en/partners.js';
+import session from './en/session.js';
+import stock from './en/stock.js';
+
+const LANGUAGE = 'en';
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: LANGUAGE,
+  resources: {
+    [LANGUAGE]: { translation: { validation: VALIDATION_MESSAGES } },
+  },
+  initAsync: false,
+  // React Native renders text as text. The document renderer does its own escaping.
+  interpolation: { escapeValue: false },
+});
+
+// The bundles are merged deeply, so each feature adds its own `errors`, `events`, `fields` and `options`.
+for (const bundle of [
+  common,
+  dashboard,
+  deliveries,
+  documents,
+  exportOrders,
+  partners,
+  session,
+  stock,
+]) {
+  i18n.addResourceBundle(LANGUAGE, 'translation', bundle, true);
+}
