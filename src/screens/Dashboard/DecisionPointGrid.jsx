@@ -1,0 +1,149 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowRightIcon from 'lucide-react-native/icons/arrow-right';
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import InfoIcon from 'lucide-react-native/icons/info';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText.jsx';
+import { Badge } from '../../components/Badge.jsx';
+import { Icon } from '../../components/Icon.jsx';
+import { Column, Row } from '../../components/layout/Stack.jsx';
+import { Touchable } from '../../components/Touchable.jsx';
+import { useCurrentMinute } from '../../hooks/useCalendar.js';
+import { createThemedStyles, RADII, SPACING } from '../../theme/index.js';
+
+const HOUR_MS = 3_600_000;
+const APPEARANCE_BY_SEVERITY = {
+  info: { tone: 'info', icon: InfoIcon },
+  warn: { tone: 'warning', icon: TriangleAlertIcon },
+  critical: { tone: 'critical', icon: CircleAlertIcon },
+};
+
+function useCardContent({ id, type, count, severity, tab, segment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const title = t(`dashboard.cards.${type}`, { count });
+  const severityLabel = t(`dashboard.severities.${severity}`);
+  return {
+    title,
+    badgeProps: { label: severityLabel, ...APPEARANCE_BY_SEVERITY[severity] },
+    touchableProps: {
+      'aria-label': `${count} ${title}, ${severityLabel}`,
+      onPress: () =>
+        navigation.navigate(tab, {
+          segment,
+          filter: { label: title, decisionPointId: id },
+        }),
+    },
+  };
+}
+
+function PrimaryCard({ card }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useCurrentMinute();
+  const { title, badgeProps, touchableProps } = useCardContent(card);
+  const caption = card.oldestAt
+    ? t('dashboard.oldestWaiting', {
+        count: Math.max(
+          0,
+          Math.floor((Date.parse(now) - Date.parse(card.oldestAt)) / HOUR_MS),
+        ),
+      })
+    : t('dashboard.openList');
+  return (
+    <Touchable
+      style={[styles.primaryCard, styles.wideColumn]}
+      {...touchableProps}
+    >
+      <Row justify="space-between">
+        <Icon icon={card.icon} color="onPrimary" size={24} />
+        <Badge {...badgeProps} color="onPrimary" background="primaryPressed" />
+      </Row>
+      <Column>
+        <AppText
+          variant="displayLarge"
+          color="onPrimary"
+          maxFontSizeMultiplier={1}
+        >
+          {card.count}
+        </AppText>
+        <AppText variant="bodyStrong" color="onPrimary">
+          {title}
+        </AppText>
+        <Row justify="space-between">
+          <AppText variant="bodySmall" color="onPrimary" style={styles.caption}>
+            {caption}
+          </AppText>
+          <Icon icon={ArrowRightIcon} color="onPrimary" />
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}
+
+function SecondaryCard({ card, style }) {
+  const styles = useStyles();
+  const { title, badgeProps, touchableProps } = useCardContent(card);
+  return (
+    <Touchable style={[styles.secondaryCard, style]} {...touchableProps}>
+      <Row gap={null} justify="space-between" isWrapping>
+        <AppText variant="display" maxFontSizeMultiplier={1}>
+          {card.count}
+        </AppText>
+        <Badge {...badgeProps} />
+      </Row>
+      <AppText variant="label" color="textSecondary">
+        {title}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The first card is large, the next two stand beside it, and the rest wrap below in pairs. */
+export function DecisionPointGrid({ cards: [primaryCard, ...otherCards] }) {
+  const styles = useStyles();
+  return (
+    <Row align="stretch" isWrapping>
+      <PrimaryCard card={primaryCard} />
+      {otherCards.length > 0 && (
+        <Column gap="sm" style={styles.narrowColumn}>
+          {otherCards.slice(0, 2).map(card => (
+            <SecondaryCard key={card.id} card={card} />
+          ))}
+        </Column>
+      )}
+      {otherCards.slice(2).map((card, index) => (
+        <SecondaryCard
+          key={card.id}
+          card={card}
+          style={index % 2 === 0 ? styles.wideColumn : styles.narrowColumn}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  wideColumn: { flexGrow: 1, flexBasis: '53%' },
+  narrowColumn: { flexGrow: 1, flexBasis: '42%' },
+  primaryCard: {
+    minHeight: 184,
+    justifyContent: 'space-between',
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+    borderRadius: RADII.card,
+    backgroundColor: colors.primary,
+  },
+  secondaryCard: {
+    flexGrow: 1,
+    minHeight: 88,
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
+  caption: { flexShrink: 1 },
+}));

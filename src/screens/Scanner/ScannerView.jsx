@@ -1,0 +1,166 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import FlashlightIcon from 'lucide-react-native/icons/flashlight';
+import XIcon from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  StatusBar,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scannedTextSchema } from '#domain/schemas/stock.js';
+import { AppText } from '../../components/AppText.jsx';
+import { Notice } from '../../components/feedback/Notice.jsx';
+import { PermissionNotice } from '../../components/feedback/PermissionNotice.jsx';
+import { TextField } from '../../components/form/TextField.jsx';
+import { IconButton } from '../../components/IconButton.jsx';
+import { Column, Row } from '../../components/layout/Stack.jsx';
+import { LinkButton } from '../../components/LinkButton.jsx';
+import { useForm } from '../../hooks/useForm.js';
+import { useServices } from '../../hooks/useServices.js';
+import { createThemedStyles, RADII, SPACING } from '../../theme/index.js';
+import { useCameraStatus } from './useCameraStatus.js';
+
+/**
+ * Captures a code by camera or keyboard and calls `onScan(text)`, repeatedly while a barcode is
+ * in view. `children` go above the manual entry.
+ */
+export function ScannerView({ title, submitLabel, onScan, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { BarcodeCamera } = useServices();
+  const { status, isForeground, reportCameraError } = useCameraStatus();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const form = useForm({
+    initialValues: { text: '' },
+    schema: scannedTextSchema,
+    onSubmit: ({ text }) => onScan(text),
+  });
+  const hasCamera = status === 'granted';
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      {hasCamera && (
+        <BarcodeCamera
+          isActive={isFocused && isForeground}
+          isTorchOn={isTorchOn}
+          onScan={onScan}
+          onError={reportCameraError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <Row
+        gap="md"
+        style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}
+      >
+        <IconButton
+          icon={XIcon}
+          label={t('common.close')}
+          variant="media"
+          onPress={navigation.goBack}
+        />
+        <AppText
+          role="heading"
+          variant="heading"
+          color="onMedia"
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {hasCamera && (
+          <IconButton
+            icon={FlashlightIcon}
+            label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
+            variant={isTorchOn ? 'primary' : 'media'}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+          />
+        )}
+      </Row>
+      <Column
+        gap="lg"
+        align="center"
+        justify="center"
+        style={styles.viewfinder}
+      >
+        {hasCamera && (
+          <>
+            <View style={styles.window}>
+              <View style={styles.guideLine} />
+            </View>
+            <View style={styles.instruction}>
+              <AppText variant="label" color="onMedia">
+                {t('scanner.instruction')}
+              </AppText>
+            </View>
+          </>
+        )}
+      </Column>
+      <Column
+        gap="md"
+        style={[styles.panel, { paddingBottom: insets.bottom + SPACING.lg }]}
+      >
+        {status === 'denied' && (
+          <PermissionNotice
+            title={t('photos.cameraDenied')}
+            message={t('scanner.deniedHint')}
+          />
+        )}
+        {status === 'failed' && (
+          <Notice tone="critical" title={t('scanner.failed')} />
+        )}
+        {children}
+        <TextField
+          form={form}
+          name="text"
+          label={t('scanner.manualEntry')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onSubmitEditing={() => form.submitForm()}
+          trailing={
+            <LinkButton label={submitLabel} onPress={form.submitForm} />
+          }
+        />
+      </Column>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.mediaBackground },
+  header: {
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    backgroundColor: colors.mediaScrim,
+  },
+  title: { flex: 1 },
+  viewfinder: { flex: 1, overflow: 'hidden' },
+  window: {
+    width: '86%',
+    height: 140,
+    justifyContent: 'center',
+    padding: SPACING.lg,
+    borderWidth: 3,
+    borderRadius: RADII.dialog,
+    borderColor: colors.onMedia,
+  },
+  guideLine: { height: 2, backgroundColor: colors.destructive },
+  instruction: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.mediaScrim,
+  },
+  panel: {
+    padding: SPACING.lg,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+}));
