@@ -1,0 +1,45 @@
+import { createPortal } from 'react-dom';
+
+function PickerDialog({ isVisible, onConfirm, onCancel, ...inputProps }) {
+  if (!isVisible) {
+    return null;
+  }
+  return createPortal(
+    <dialog ref={dialog => dialog?.showModal()} onCancel={onCancel}>
+      <form action={formData => onConfirm(formData.get('value'))}>
+        <input name="value" required {...inputProps} /> <button>OK</button>{' '}
+        <button type="button" onClick={onCancel}>
+          Dismiss
+        </button>
+      </form>
+    </dialog>,
+    document.body,
+  );
+}
+
+export function NativeDatePicker({ date, minDate, maxDate, ...dialogProps }) {
+  return (
+    <PickerDialog
+      type="date"
+      aria-label="Date picker"
+      defaultValue={date}
+      min={minDate}
+      max={maxDate}
+      {...dialogProps}
+    />
+  );
+}
+
+export function NativeHourPicker({ hour, onConfirm, ...dialogProps }) {
+  return (
+    <PickerDialog
+      type="number"
+      aria-label="Hour picker"
+      defaultValue={hour}
+      min={0}
+      max={23}
+      onConfirm={value => onConfirm(Number(value))}
+      {...dialogProps}
+    />
+  );
+}
