@@ -27,6 +27,15 @@ export function getNewChallanFields(context, request) {
   };
 }
 
+/** `company` is missing until the server console sets it. */
+export function getCompanyPrintFields(company) {
+  return {
+    name: company?.name ?? null,
+    address: company?.address ?? null,
+    timeZone: company?.timeZone ?? DEFAULT_TIME_ZONE,
+  };
+}
+
 /**
  * Returns what a printed challan shows of other documents. Dispatch stores it, so a reprint is
  * identical after a rename. `items[index]` is the item of `request.lines[index]`.
@@ -46,11 +55,7 @@ export function getChallanPrintFields({
   );
   return {
     customerName: customer.name,
-    company: {
-      name: company?.name ?? null,
-      address: company?.address ?? null,
-      timeZone: company?.timeZone ?? DEFAULT_TIME_ZONE,
-    },
+    company: getCompanyPrintFields(company),
     lines: lines.filter(line => isPositiveQuantity(line.qty)),
     omittedLines: lines.filter(line => !isPositiveQuantity(line.qty)),
   };
