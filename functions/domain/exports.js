@@ -1,4 +1,5 @@
 import { getCreationFields } from './events.js';
+import { areLinesEqual } from './lines.js';
 
 export const EXPORT_STATUSES = [
   'draft',
@@ -24,16 +25,39 @@ export function isExportTransitionAllowed(exportOrder, transition) {
   );
 }
 
-export const NO_INSPECTION_FIELDS = {
+/** Returns `status`, or the more specific `archived` or `awaiting_review`. */
+export function getExportStage({ status, isArchived, isAwaitingReview }) {
+  if (isArchived) {
+    return 'archived';
+  }
+  return isAwaitingReview ? 'awaiting_review' : status;
+}
+
+const NO_INSPECTION_FIELDS = {
   latestQcRecordId: null,
   latestQcAt: null,
   isAwaitingReview: false,
 };
 
+export const VOIDED_INSPECTION_FIELDS = {
+  ...NO_INSPECTION_FIELDS,
+  status: 'qc_pending',
+};
+
+/** Tells whether saving `lines` returns `exportOrder`, which is null when new, to QC. */
+export function isInspectionVoided(exportOrder, lines) {
+  return (
+    Boolean(exportOrder) &&
+    exportOrder.status !== 'draft' &&
+    !areLinesEqual(exportOrder.lines, lines)
+  );
+}
+
 export function getNewExportFields(context) {
   return {
     ...getCreationFields(context),
     ...NO_INSPECTION_FIELDS,
+    qcRecordIds: [],
     number: null,
     status: 'draft',
     isArchived: false,

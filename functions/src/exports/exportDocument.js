@@ -1,4 +1,3 @@
-import { createCondition } from '../../domain/conditions.js';
 import { createEvent } from '../../domain/events.js';
 import {
   EXPORT_SOURCE_STATUSES,
@@ -33,10 +32,8 @@ export function writeExport(context, exportOrder, changes, eventType) {
 }
 
 /** Lets the QC records of a shipped or archived export age out of the phones' caches. */
-export async function closeQcRecords(transaction, exportId) {
-  const qcRecords = await transaction.queryDocuments('qcRecords', [
-    createCondition('exportId', '==', exportId),
-  ]);
+export async function closeQcRecords(transaction, { qcRecordIds }) {
+  const qcRecords = await transaction.getDocuments('qcRecords', qcRecordIds);
   for (const { id } of qcRecords) {
     transaction.writeDocument('qcRecords', id, { isOpen: false });
   }

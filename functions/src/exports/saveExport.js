@@ -1,9 +1,9 @@
 import { assertBaseVersion } from '../../domain/contentVersion.js';
 import {
   getNewExportFields,
-  NO_INSPECTION_FIELDS,
+  isInspectionVoided,
+  VOIDED_INSPECTION_FIELDS,
 } from '../../domain/exports.js';
-import { areLinesEqual } from '../../domain/lines.js';
 import { assertActionAllowed } from '../../domain/permissions.js';
 import { saveExportSchema } from '../../domain/schemas/exports.js';
 import { getDocumentResult } from '../operations/documentResult.js';
@@ -32,15 +32,12 @@ export const saveExport = {
     await assertOrderReferences(transaction, content);
 
     const exportOrder = transaction.writeContent('exports', id, content);
-    const isInspectionVoided =
-      exportOrder.status !== 'draft' &&
-      !areLinesEqual(storedExport.lines, content.lines);
     return getDocumentResult(
-      isInspectionVoided
+      isInspectionVoided(storedExport, content.lines)
         ? writeExport(
             context,
             exportOrder,
-            { ...NO_INSPECTION_FIELDS, status: 'qc_pending' },
+            VOIDED_INSPECTION_FIELDS,
             'lines_changed',
           )
         : writeExport(context, exportOrder, {}),

@@ -47,7 +47,7 @@ export const archiveExport = {
     );
     assertActionAllowed(context.user, 'archiveExport', exportOrder);
     assertExportTransition(exportOrder, 'archive');
-    await closeQcRecords(context.transaction, exportId);
+    await closeQcRecords(context.transaction, exportOrder);
     return getDocumentResult(
       writeExport(context, exportOrder, { isArchived: true }, 'archived'),
     );
@@ -82,7 +82,7 @@ export const shipExport = {
       refType: 'export',
       refId: exportId,
     });
-    await closeQcRecords(transaction, exportId);
+    await closeQcRecords(transaction, exportOrder);
     return getDocumentResult(
       writeExport(
         context,

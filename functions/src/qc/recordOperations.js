@@ -48,6 +48,7 @@ export const createQcRecord = {
     const { result } = transaction.writeDocument('qcRecords', id, {
       ...getNewQcRecordFields(context, content.checks),
       ...content,
+      photoUrls: [...new Set(content.photoUrls)],
     });
     const isPass = result === 'pass';
     const { status } = writeExport(
@@ -56,6 +57,7 @@ export const createQcRecord = {
       {
         status: isPass ? 'qc_pending' : 'qc_failed',
         isAwaitingReview: isPass,
+        qcRecordIds: [...exportOrder.qcRecordIds, id],
         latestQcRecordId: id,
         latestQcAt: now,
       },

@@ -27,14 +27,16 @@ async function reviewQcRecord(context, qcRecordId, reviewFields) {
     qcRecordId,
     { ...reviewFields, reviewedAt: now },
   );
+  const isPass = result === 'pass';
+  const approvalEventType = isPass ? 'qc_approved' : 'qc_acknowledged';
   const { status } = writeExport(
     context,
     exportOrder,
     {
-      status: approvedBy && result === 'pass' ? 'qc_passed' : 'qc_failed',
+      status: approvedBy && isPass ? 'qc_passed' : 'qc_failed',
       isAwaitingReview: false,
     },
-    approvedBy ? 'qc_approved' : 'qc_rejected',
+    approvedBy ? approvalEventType : 'qc_rejected',
   );
   return { id: qcRecordId, exportStatus: status };
 }
