@@ -2,6 +2,7 @@ import { setCompany } from '../../functions/src/appConfig/setCompany.js';
 import { runTrustedOperation } from '../../functions/src/operations/runOperation.js';
 import { createSeeder } from './createSeeder.js';
 import { seedDeliveries } from './seedDeliveries.js';
+import { seedExports } from './seedExports.js';
 import { seedPartners } from './seedPartners.js';
 import { seedStock } from './seedStock.js';
 
@@ -24,5 +25,6 @@ export async function seedDemoCompany(adminServices, users) {
     seedStock(seeder),
   ]);
   await seedDeliveries(seeder, partnersByName);
+  await seedExports(seeder, partnersByName);
   await seeder.closeClients();
 }

@@ -8,12 +8,26 @@ export default {
     openProfile: 'Open your profile',
     needsAttention: 'Needs attention',
     openList: 'Open the list',
-    oldestWaiting_zero: 'Waiting under 1 h',
-    oldestWaiting: 'Oldest waiting {{count}} h',
+    updated: 'Updated {{time}}',
+    waitingHours_zero: 'Waiting under 1 h',
+    waitingHours: 'Oldest waiting {{count}} h',
+    waitingDays: 'Oldest waiting {{count}} d',
     clearTitle: 'No items need attention',
     clearMessage:
       'Approvals, stock, deliveries, QC and visits are all on track.',
     viewRequests: 'View requests',
+    deliveries: {
+      title: 'Today’s deliveries',
+      openSchedule: 'Open schedule',
+      empty: 'No deliveries are scheduled for today.',
+      more: '{{count}} more today',
+    },
+    shortcuts: {
+      RequestForm: 'New request',
+      VisitForm: 'Plan visit',
+      ItemScanner: 'Scan roll',
+      StockCount: 'Stock count',
+    },
     severities: { info: 'Info', warn: 'Warning', critical: 'Critical' },
     cards: {
       low_stock_one: 'Item low on stock',

@@ -38,19 +38,24 @@ function useCardContent({ id, type, count, severity, tab, segment }) {
   };
 }
 
-function PrimaryCard({ card }) {
+function useCardCaption({ oldestAt }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const now = useCurrentMinute();
+  if (!oldestAt) {
+    return t('dashboard.openList');
+  }
+  const elapsedMs = Math.max(0, Date.parse(now) - Date.parse(oldestAt));
+  const hourCount = Math.floor(elapsedMs / HOUR_MS);
+  const dayCount = Math.floor(hourCount / 24);
+  return dayCount < 2
+    ? t('dashboard.waitingHours', { count: hourCount })
+    : t('dashboard.waitingDays', { count: dayCount });
+}
+
+function PrimaryCard({ card }) {
+  const styles = useStyles();
   const { title, badgeProps, touchableProps } = useCardContent(card);
-  const caption = card.oldestAt
-    ? t('dashboard.oldestWaiting', {
-        count: Math.max(
-          0,
-          Math.floor((Date.parse(now) - Date.parse(card.oldestAt)) / HOUR_MS),
-        ),
-      })
-    : t('dashboard.openList');
+  const caption = useCardCaption(card);
   return (
     <Touchable
       style={[styles.primaryCard, styles.wideColumn]}

@@ -1,6 +1,6 @@
 import CheckCheckIcon from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
-import { getHourInZone } from '#domain/time.js';
+import { getDateInZone, getHourInZone } from '#domain/time.js';
 import { Avatar } from '../../components/Avatar.jsx';
 import { EmptyState } from '../../components/feedback/EmptyState.jsx';
 import { ScreenContent } from '../../components/layout/ScreenContent.jsx';
@@ -11,8 +11,11 @@ import { Touchable } from '../../components/Touchable.jsx';
 import { useCalendar, useCurrentMinute } from '../../hooks/useCalendar.js';
 import { useCollection } from '../../services/api/documents.js';
 import { useCurrentUser } from '../../services/api/session.js';
+import { UnfinishedQc } from '../Qc/UnfinishedQc.jsx';
 import { getOrderedCards } from './decisionPointCards.js';
 import { DecisionPointGrid } from './DecisionPointGrid.jsx';
+import { RoleShortcuts } from './RoleShortcuts.jsx';
+import { TodayDeliveries } from './TodayDeliveries.jsx';
 
 function getDayPeriod(hour) {
   if (hour < 12) {
@@ -21,19 +24,29 @@ function getDayPeriod(hour) {
   return hour < 17 ? 'afternoon' : 'evening';
 }
 
-function DecisionPointSection({ onOpenRequests }) {
+function useUpdateCaption(decisionPoints) {
   const { t } = useTranslation();
-  const { formatInstant } = useCalendar();
-  const { documents, isLoading } = useCollection('decisionPoints');
-  const cards = getOrderedCards(documents, useCurrentUser().role);
-  const countedAt = documents
+  const { today, timeZone, formatTime, formatInstant } = useCalendar();
+  const countedAt = decisionPoints
     .map(decisionPoint => decisionPoint.countedAt)
     .sort()
     .at(-1);
+  if (!countedAt) {
+    return null;
+  }
+  return getDateInZone(countedAt, timeZone) === today
+    ? t('dashboard.updated', { time: formatTime(countedAt) })
+    : formatInstant(countedAt);
+}
+
+function DecisionPointSection({ onOpenRequests }) {
+  const { t } = useTranslation();
+  const { documents, isLoading } = useCollection('decisionPoints');
+  const cards = getOrderedCards(documents, useCurrentUser().role);
   return (
     <TitledSection
       title={t('dashboard.needsAttention')}
-      caption={countedAt && formatInstant(countedAt)}
+      caption={useUpdateCaption(documents)}
     >
       {isLoading && <LoadingState rowCount={3} />}
       {cards.length > 0 && <DecisionPointGrid cards={cards} />}
@@ -55,7 +68,7 @@ function DecisionPointSection({ onOpenRequests }) {
 
 export function DecisionPointsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { name } = useCurrentUser();
+  const { name, role } = useCurrentUser();
   const { today, timeZone, formatLongDate } = useCalendar();
   const dayPeriod = getDayPeriod(getHourInZone(useCurrentMinute(), timeZone));
   return (
@@ -76,11 +89,14 @@ export function DecisionPointsScreen({ navigation }) {
         }
       />
       <ScreenContent>
+        {role === 'warehouse' && <UnfinishedQc />}
         <DecisionPointSection
           onOpenRequests={() =>
             navigation.navigate('Logistics', { segment: 'requests' })
           }
         />
+        <TodayDeliveries />
+        <RoleShortcuts role={role} />
       </ScreenContent>
     </>
   );
