@@ -3,11 +3,13 @@ import { object } from 'yup';
 import { MAX_TEXT_LENGTHS } from '../limits.js';
 import { convertToAsciiDigits } from '../text.js';
 import {
+  baseVersionSchema,
   createFormattedTextSchema,
   createOptionalTextSchema,
   createTextSchema,
   createTextTransform,
   emailSchema,
+  idSchema,
   makeOptional,
 } from './fields.js';
 
@@ -39,5 +41,13 @@ export function createContactContentSchema(country) {
     phone: makeOptional(phoneSchema),
     email: makeOptional(emailSchema),
     designation: createOptionalTextSchema(MAX_TEXT_LENGTHS.name),
+  });
+}
+
+export function createSaveContactSchema(country) {
+  return createContactContentSchema(country).shape({
+    id: idSchema,
+    baseVersion: baseVersionSchema,
+    partnerId: idSchema,
   });
 }

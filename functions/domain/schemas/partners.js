@@ -1,5 +1,6 @@
-import { object } from 'yup';
+import { lazy, object } from 'yup';
 import { MAX_TEXT_LENGTHS } from '../limits.js';
+import { createContactContentSchema } from './contacts.js';
 import {
   baseVersionSchema,
   countrySchema,
@@ -22,6 +23,13 @@ export const savePartnerSchema = partnerContentSchema.shape({
   id: idSchema,
   baseVersion: baseVersionSchema,
 });
+
+/** A partner and its optional first `contact`, whose phone number is read in the partner's country. */
+export const partnerFormSchema = lazy(({ country }) =>
+  savePartnerSchema.shape({
+    contact: createContactContentSchema(country).nullable(),
+  }),
+);
 
 export const partnerIdSchema = object({ partnerId: idSchema });
 

@@ -1,7 +1,9 @@
 import { number, object } from 'yup';
 import { MAX_TEXT_LENGTHS } from '../limits.js';
 import {
+  baseVersionSchema,
   createOptionalTextSchema,
+  createTextSchema,
   dateSchema,
   idSchema,
   instantSchema,
@@ -24,16 +26,53 @@ function createCoordinateSchema(maxDegrees, pairedField) {
     );
 }
 
+function createUpcomingDateSchema(today) {
+  return dateSchema.test(
+    'pastDate',
+    { code: 'pastDate' },
+    date => !date || date >= today,
+  );
+}
+
+const outcomeSchema = createOptionalTextSchema(MAX_TEXT_LENGTHS.notes);
+
+export function createSaveVisitSchema(today) {
+  return object({
+    id: idSchema,
+    baseVersion: baseVersionSchema,
+    partnerId: idSchema,
+    date: createUpcomingDateSchema(today),
+    purpose: createTextSchema(MAX_TEXT_LENGTHS.reason),
+    plannedLat: createCoordinateSchema(90, 'plannedLng'),
+    plannedLng: createCoordinateSchema(180, 'plannedLat'),
+  });
+}
+
+export const saveOutcomeSchema = object({
+  id: idSchema,
+  baseVersion: baseVersionSchema,
+  outcome: outcomeSchema,
+});
+
 export const checkInVisitSchema = object({
   visitId: idSchema,
   checkInAt: instantSchema,
   checkInLat: createCoordinateSchema(90, 'checkInLng'),
   checkInLng: createCoordinateSchema(180, 'checkInLat'),
-  outcome: createOptionalTextSchema(MAX_TEXT_LENGTHS.notes),
+  outcome: outcomeSchema,
 });
+
+export const checkInFormSchema = checkInVisitSchema.pick([
+  'visitId',
+  'outcome',
+]);
 
 export const replanVisitSchema = object({
   visitId: idSchema,
   newVisitId: idSchema,
   date: dateSchema,
 });
+
+export function createReplanFormSchema(today) {
+  return replanVisitSchema.shape({ date: createUpcomingDateSchema(today) });
+}

@@ -6,7 +6,10 @@ import {
 } from '../../domain/schemas/visits.js';
 import { getDateInZone } from '../../domain/time.js';
 import { createFieldError } from '../../domain/validation.js';
-import { NEW_VISIT_FIELDS } from '../../domain/visits.js';
+import {
+  getReplannedVisitFields,
+  getVisitStatus,
+} from '../../domain/visits.js';
 import { assertStatus } from '../operations/assertions.js';
 
 async function requireOwnVisit({ transaction, user }, visitId) {
@@ -63,36 +66,32 @@ export const replanVisit = {
   ],
 
   async execute(context, { visitId, newVisitId, date }) {
-    const { transaction, operationId } = context;
+    const { transaction, operationId, now, timeZone } = context;
     const visit = await requireOwnVisit(context, visitId);
-    assertStatus(visit, ['missed']);
+    const status = getVisitStatus(visit, getDateInZone(now, timeZone));
+    assertStatus({ ...visit, status }, ['missed']);
     if (visit.replannedVisitId) {
       throw createPreconditionError(
         'visit_already_replanned',
         `visitId "${visitId}" has replannedVisitId "${visit.replannedVisitId}".`,
       );
     }
+    // The limit is not today, because a queued operation can arrive after `date`.
+    if (date <= visit.date) {
+      throw createFieldError('date', { code: 'pastDate' });
+    }
     if (await transaction.getDocument('visitPlans', newVisitId)) {
       throw createFieldError('newVisitId', { code: 'invalidValue' });
     }
 
-    const { ownerId, partnerId, purpose, plannedLat, plannedLng } = visit;
     transaction.writeDocument('visitPlans', visitId, {
+      status,
       replannedVisitId: newVisitId,
     });
     const { contentVersion } = transaction.writeContent(
       'visitPlans',
       newVisitId,
-      {
-        ...NEW_VISIT_FIELDS,
-        ownerId,
-        partnerId,
-        purpose,
-        plannedLat,
-        plannedLng,
-        date,
-        lastOperationId: operationId,
-      },
+      { ...getReplannedVisitFields(visit, date), lastOperationId: operationId },
     );
     return { id: newVisitId, contentVersion };
   },

@@ -1,7 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import '../../i18n/collectionListFormat.js';
+import { useSaveContact } from './contacts.js';
 import { useCachedDocument, useCollection } from './documents.js';
 import { createSetRequest, useOperation } from './operations.js';
+import { saveWithChild } from './ownedDocuments.js';
 
 /** Returns the partners of `type`, or all partners without it. */
 export function usePartners(type) {
@@ -21,8 +24,10 @@ export function usePartnerName(partnerId) {
   );
 }
 
+/** The values may include the first `contact` of a new partner. */
 export function useSavePartner() {
-  return useOperation((values, { user, t }) =>
+  const saveContact = useSaveContact();
+  const savePartner = useOperation((values, { user, t }) =>
     createSetRequest({
       collectionName: 'partners',
       values,
@@ -36,4 +41,33 @@ export function useSavePartner() {
       },
     }),
   );
+  return ({ contact, ...partner }) =>
+    saveWithChild({
+      saveParent: savePartner,
+      parent: partner,
+      saveChild: saveContact,
+      child: contact && { ...contact, partnerId: partner.id },
+    });
+}
+
+function usePartnerOperation(callableName) {
+  return useOperation(({ partner, ...payload }, { t }) => ({
+    method: 'call',
+    path: callableName,
+    body: { partnerId: partner.id, ...payload },
+    documentPath: `partners/${partner.id}`,
+    summary: {
+      title: partner.name,
+      description: t(`partners.operations.${callableName}`),
+    },
+    isQueueable: false,
+  }));
+}
+
+export function useDeletePartner() {
+  return usePartnerOperation('deletePartner');
+}
+
+export function useTransferPartner() {
+  return usePartnerOperation('transferPartner');
 }

@@ -1,0 +1,29 @@
+import { createSetRequest, useOperation } from './operations.js';
+import { saveWithChild } from './ownedDocuments.js';
+import { useSavePrice } from './priceObservations.js';
+
+/** The values may include the first `price` of a new brand or competitor. */
+export function useSaveMarketEntity() {
+  const savePrice = useSavePrice();
+  const saveEntity = useOperation((values, { user, t }) =>
+    createSetRequest({
+      collectionName: 'marketEntities',
+      values,
+      user,
+      referencedPaths: values.partnerId ? [`partners/${values.partnerId}`] : [],
+      summary: {
+        title: values.name,
+        description: t(
+          `market.${values.baseVersion === 0 ? 'new' : 'edited'}.${values.kind}`,
+        ),
+      },
+    }),
+  );
+  return ({ price, ...entity }) =>
+    saveWithChild({
+      saveParent: saveEntity,
+      parent: entity,
+      saveChild: savePrice,
+      child: price && { ...price, marketEntityId: entity.id },
+    });
+}
