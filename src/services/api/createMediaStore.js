@@ -69,12 +69,13 @@ export function createMediaStore({ auth, getFunctionUrl }) {
   return {
     /** Resolves with `{ url }`. `onProgress` gets the sent fraction, from 0 to 1. */
     async upload(localUri, kind, { onProgress } = {}) {
-      const photo = await (await fetch(localUri)).blob();
-      if (photo.size >= MAX_PHOTO_BYTES) {
+      // axios does not recognize React Native's Blob, and would send it as JSON.
+      const photo = await (await fetch(localUri)).arrayBuffer();
+      if (photo.byteLength >= MAX_PHOTO_BYTES) {
         throw new OperationError(
           'invalid-argument',
           'photo_too_large',
-          `The photo has ${photo.size} bytes.`,
+          `The photo has ${photo.byteLength} bytes.`,
         );
       }
       return sendRequest({
