@@ -1,8 +1,22 @@
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { Component } from 'react';
-import { i18n } from '../i18n/index.js';
+import { useTranslation } from 'react-i18next';
 import { Button } from './Button.jsx';
 import { MessageScreen } from './layout/MessageScreen.jsx';
+
+export function RecoveryScreen({ onReopen }) {
+  const { t } = useTranslation();
+  return (
+    <MessageScreen
+      icon={TriangleAlertIcon}
+      tone="warning"
+      title={t('session.crashTitle')}
+      message={t('session.crashMessage')}
+    >
+      <Button label={t('session.reopen')} onPress={onReopen} />
+    </MessageScreen>
+  );
+}
 
 export class RootErrorBoundary extends Component {
   state = { hasError: false };
@@ -16,21 +30,10 @@ export class RootErrorBoundary extends Component {
   }
 
   render() {
-    if (!this.state.hasError) {
-      return this.props.children;
-    }
-    return (
-      <MessageScreen
-        icon={TriangleAlertIcon}
-        tone="warning"
-        title={i18n.t('session.crashTitle')}
-        message={i18n.t('session.crashMessage')}
-      >
-        <Button
-          label={i18n.t('session.reopen')}
-          onPress={() => this.setState({ hasError: false })}
-        />
-      </MessageScreen>
+    return this.state.hasError ? (
+      <RecoveryScreen onReopen={() => this.setState({ hasError: false })} />
+    ) : (
+      this.props.children
     );
   }
 }

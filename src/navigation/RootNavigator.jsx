@@ -1,5 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { RecoveryScreen } from '../components/RootErrorBoundary.jsx';
+import { useServices } from '../hooks/useServices.js';
 import { ConflictDialog } from '../screens/More/ConflictDialog.jsx';
 import { AccessDeniedScreen } from '../screens/Session/AccessDeniedScreen.jsx';
 import { SignInScreen } from '../screens/Session/SignInScreen.jsx';
@@ -12,6 +14,7 @@ import {
 import { StackNavigator } from './StackNavigator.jsx';
 
 export function RootNavigator() {
+  const { session } = useServices();
   const { status, user, userData } = useSessionState();
   const updateGate = useUpdateGateState();
   const userContext = useMemo(() => ({ user, userData }), [user, userData]);
@@ -22,6 +25,9 @@ export function RootNavigator() {
   }
   if (updateGate.isUpdateRequired) {
     return <UpdateRequiredScreen minVersion={updateGate.minVersion} />;
+  }
+  if (status === 'failed') {
+    return <RecoveryScreen onReopen={() => session.start()} />;
   }
   if (status === 'signedOut') {
     return <SignInScreen />;

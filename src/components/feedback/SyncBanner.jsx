@@ -69,8 +69,13 @@ export function SyncBanner() {
     return <OfflineBanner lastSyncedAt={lastSyncedAt} />;
   }
   if (error) {
+    const isStorageFull = error.details.reason === 'storage_failed';
     return (
-      <Banner tone="critical" icon={CloudAlertIcon} text={t('sync.failed')}>
+      <Banner
+        tone="critical"
+        icon={CloudAlertIcon}
+        text={t(isStorageFull ? 'sync.storageFull' : 'sync.failed')}
+      >
         <LinkButton label={t('common.retry')} onPress={restartSync} />
       </Banner>
     );

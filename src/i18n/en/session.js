@@ -50,12 +50,15 @@ export default {
     offline: 'Offline – last synced {{time}}',
     offlineNeverSynced: 'Offline – not synced yet',
     failed: 'Couldn’t sync with the server.',
+    storageFull: 'Couldn’t sync: this phone’s storage is full.',
     initial: 'Downloading your company’s records…',
     savedOnPhone: 'Saved on this phone. Waiting to sync.',
     confirmed: 'Saved on the server',
     confirmNow: 'Confirm now',
     unconfirmedExplanation:
       'The server did not answer. Confirming finishes it, and never records it twice.',
+    waitingBehind:
+      'Waiting for “{{description}}: {{title}}”, which was not sent.',
     discardTitle: 'Discard this change?',
     discardChange: 'Discard change',
     dependentsDiscarded_one: '1 later change is discarded with it',

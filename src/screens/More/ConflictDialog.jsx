@@ -66,18 +66,20 @@ export function ConflictDialog() {
   }
 
   const { serverDocument } = operation.error.details;
-  const { localChanges, summary } = operation;
-  const differingFields = Object.keys(localChanges).filter(
-    field =>
-      i18n.exists(`fields.${field}`) &&
-      !isDeepEqual(localChanges[field], serverDocument?.[field]),
+  const localChanges = operation.localChanges ?? operation.body;
+  const labelledFields = Object.keys(localChanges).filter(field =>
+    i18n.exists(`fields.${field}`),
   );
+  const differingFields = labelledFields.filter(
+    field => !isDeepEqual(localChanges[field], serverDocument?.[field]),
+  );
+  const fields = differingFields.length > 0 ? differingFields : labelledFields;
   return (
     <Dialog
       icon={RefreshOffIcon}
       tone="warning"
       title={t('sync.conflict.title')}
-      message={t('sync.conflict.message', { name: summary.title })}
+      message={t('sync.conflict.message', { name: operation.summary.title })}
       actions={
         <Button
           label={t('sync.conflict.acknowledge')}
@@ -93,14 +95,14 @@ export function ConflictDialog() {
           icon={SmartphoneIcon}
           tone="neutral"
           title={t('sync.conflict.local')}
-          fields={differingFields}
+          fields={fields}
           document={localChanges}
         />
         <VersionColumn
           icon={CloudIcon}
           tone="info"
           title={t('sync.conflict.server')}
-          fields={differingFields}
+          fields={fields}
           document={serverDocument}
         />
       </Row>

@@ -64,6 +64,14 @@ export function usePendingOperationCount() {
   );
 }
 
+/** Returns the refused operation that keeps `operation` from being sent, if there is one. */
+export function useRefusedDependency(operation) {
+  const { operationStore } = useUserData();
+  return useStore(operationStore.state, () =>
+    operationStore.findRefusedDependency(operation),
+  );
+}
+
 export function useQueueActions() {
   const { queue, operationStore } = useUserData();
   return {

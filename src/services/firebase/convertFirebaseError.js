@@ -4,6 +4,13 @@ import {
 } from '#domain/OperationError.js';
 import { createConnectionError } from '../../utils/timeout.js';
 
+// The Functions runtime rejects an expired ID token before the handler can add a reason.
+const INVALID_TOKEN_CODES = ['unauthenticated', 'functions/unauthenticated'];
+
+export function createUnauthenticatedError(message) {
+  return new OperationError('unauthenticated', 'unauthenticated', message);
+}
+
 /** Converts an error of the Firebase SDK to an OperationError. */
 export function convertFirebaseError(error) {
   if (error instanceof OperationError) {
@@ -17,6 +24,9 @@ export function convertFirebaseError(error) {
       error.message,
       error.details,
     );
+  }
+  if (INVALID_TOKEN_CODES.includes(error.code)) {
+    return createUnauthenticatedError(error.message);
   }
   if (error.code === 'permission-denied') {
     return createPermissionError('rules_denied', error.message);

@@ -3,30 +3,21 @@ import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 import { createMutex } from '../../utils/createMutex.js';
 import { createConnectionError } from '../../utils/timeout.js';
-import { clearCaches, getCacheKeyPrefix } from '../sync/cacheStorage.js';
+import {
+  clearCaches,
+  getCacheKeyPrefix,
+  throwStorageError,
+} from '../sync/cacheStorage.js';
 import { openUserData } from '../sync/openUserData.js';
-import { fetchDocument, subscribeToDocument } from '../sync/serverQueries.js';
+import {
+  fetchDocument,
+  resetConnection,
+  subscribeToDocument,
+} from '../sync/serverQueries.js';
+import { createProfile } from './createProfile.js';
 import { signInWithPassword } from './signInWithPassword.js';
 
 const PROFILE_KEY = 'session/profile';
-
-/** An account that was never given a role has no user document. */
-function createProfile(authUser, userDocument) {
-  const {
-    name = authUser.email,
-    role = null,
-    active = true,
-    accessVersion = 0,
-  } = userDocument ?? {};
-  return {
-    id: authUser.uid,
-    email: authUser.email,
-    name,
-    role,
-    active,
-    accessVersion,
-  };
-}
 
 /**
  * Tracks who is logged in, and opens that user's data. The app opens from the stored profile,
@@ -34,7 +25,7 @@ function createProfile(authUser, userDocument) {
  */
 export class SessionManager {
   state = createStore(() => ({
-    // One of restoring, signedOut, noAccess and signedIn.
+    // One of restoring, failed, signedOut, noAccess and signedIn.
     status: 'restoring',
     user: null,
     userData: null,
@@ -49,8 +40,10 @@ export class SessionManager {
     this.#services = services;
   }
 
+  /** Restores the stored session. It can be called again after a failure. */
   start() {
     this.#runInBackground(async () => {
+      await this.#releaseResources();
       const storedProfile = await this.#services.storage.getItem(PROFILE_KEY);
       if (storedProfile) {
         await this.#openSession(JSON.parse(storedProfile));
@@ -65,25 +58,23 @@ export class SessionManager {
   }
 
   stop() {
-    this.#runInBackground(async () => {
-      this.#unsubscribeFromAuth?.();
-      this.#unsubscribeFromProfile?.();
-      await this.state.getState().userData?.close();
-    });
+    this.#runInBackground(() => this.#releaseResources());
   }
 
   signIn(credentials) {
-    const { firebase, connectivity, storage } = this.#services;
+    const { firebase, connectivity } = this.#services;
     return this.#runExclusively(async () => {
       if (!connectivity.getState().hasNetwork) {
         throw createConnectionError('Sign-in requires a network.');
       }
       const authUser = await signInWithPassword(firebase.auth, credentials);
+      // After an outage, Firestore fails every read until its backoff has elapsed.
+      await resetConnection(firebase.firestore);
       const profile = createProfile(
         authUser,
         await fetchDocument(firebase.firestore, `users/${authUser.uid}`),
       );
-      await storage.setItem(PROFILE_KEY, JSON.stringify(profile));
+      await this.#storeProfile(profile);
       await this.#openSession(profile);
       this.#subscribeToProfile(authUser);
     });
@@ -96,7 +87,22 @@ export class SessionManager {
   #reportError = error => this.#services.crashReporter.reportError(error);
 
   #runInBackground(task) {
-    this.#runExclusively(task).catch(this.#reportError);
+    this.#runExclusively(task).catch(error => {
+      this.#reportError(error);
+      this.state.setState({ status: 'failed' });
+    });
+  }
+
+  async #releaseResources() {
+    this.#unsubscribeFromAuth?.();
+    this.#unsubscribeFromProfile?.();
+    await this.state.getState().userData?.close();
+  }
+
+  #storeProfile(profile) {
+    return this.#services.storage
+      .setItem(PROFILE_KEY, JSON.stringify(profile))
+      .catch(throwStorageError);
   }
 
   async #handleAuthChange() {
@@ -136,7 +142,7 @@ export class SessionManager {
       await userData?.close();
       await this.#openSession(profile);
     }
-    await this.#services.storage.setItem(PROFILE_KEY, JSON.stringify(profile));
+    await this.#storeProfile(profile).catch(this.#reportError);
   }
 
   async #openSession(user) {

@@ -1,12 +1,14 @@
 import { compareVersions } from 'compare-versions';
 import { createStore } from 'zustand/vanilla';
-import { fetchDocument } from '../sync/serverQueries.js';
+import { createMutex } from '../../utils/createMutex.js';
+import { subscribeToDocument } from '../sync/serverQueries.js';
 
 const MIN_VERSION_KEY = 'updateGate/minVersion';
+const NO_MIN_VERSION = '0.0.0';
 
 /**
  * Compares the installed version with the server's minimum. The stored minimum decides at launch;
- * the server's is fetched in the background, and again on reconnect and foreground.
+ * a listener replaces it whenever the server answers.
  */
 export class UpdateGate {
   state = createStore(() => ({
@@ -15,56 +17,53 @@ export class UpdateGate {
     minVersion: null,
   }));
   #services;
-  #unsubscribeFromConnectivity;
+  #unsubscribeFromConfig;
+  #runExclusively = createMutex();
 
   constructor(services) {
     this.#services = services;
   }
 
-  async start() {
-    const { storage, connectivity, crashReporter } = this.#services;
-    this.#unsubscribeFromConnectivity = connectivity.subscribe(() =>
-      this.#refreshMinVersion(),
+  start() {
+    const { firebase, crashReporter } = this.#services;
+    const reportError = error => crashReporter.reportError(error);
+    this.#runExclusively(() => this.#loadMinVersion()).catch(reportError);
+    this.#unsubscribeFromConfig = subscribeToDocument(
+      firebase.firestore,
+      'appConfig/version',
+      {
+        onDocument: config =>
+          this.#runExclusively(() =>
+            this.#saveMinVersion(config?.minVersion ?? NO_MIN_VERSION),
+          ).catch(reportError),
+        onError: reportError,
+      },
     );
-    try {
-      this.#applyMinVersion(await storage.getItem(MIN_VERSION_KEY));
-    } catch (error) {
-      crashReporter.reportError(error);
-      this.#applyMinVersion(null);
-    }
-    await this.#refreshMinVersion();
   }
 
   stop() {
-    this.#unsubscribeFromConnectivity();
+    this.#unsubscribeFromConfig();
   }
 
-  async #refreshMinVersion() {
-    const { firebase, storage, connectivity, crashReporter } = this.#services;
-    const { hasNetwork, isForeground } = connectivity.getState();
-    if (!hasNetwork || !isForeground) {
-      return;
-    }
+  async #loadMinVersion() {
     try {
-      const config = await fetchDocument(
-        firebase.firestore,
-        'appConfig/version',
-      );
-      const minVersion = config?.minVersion ?? '0.0.0';
+      const minVersion = await this.#services.storage.getItem(MIN_VERSION_KEY);
+      this.#applyMinVersion(minVersion ?? NO_MIN_VERSION);
+    } finally {
+      this.state.setState({ isLoaded: true });
+    }
+  }
+
+  async #saveMinVersion(minVersion) {
+    if (minVersion !== this.state.getState().minVersion) {
       this.#applyMinVersion(minVersion);
-      await storage.setItem(MIN_VERSION_KEY, minVersion);
-    } catch (error) {
-      // Without a connection, the stored minimum stays in force.
-      if (error.code !== 'unavailable') {
-        crashReporter.reportError(error);
-      }
+      await this.#services.storage.setItem(MIN_VERSION_KEY, minVersion);
     }
   }
 
   #applyMinVersion(minVersion) {
     const isUpdateRequired =
-      minVersion !== null &&
       compareVersions(this.#services.device.appVersion, minVersion) < 0;
-    this.state.setState({ isLoaded: true, isUpdateRequired, minVersion });
+    this.state.setState({ isUpdateRequired, minVersion });
   }
 }

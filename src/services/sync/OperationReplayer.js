@@ -1,5 +1,4 @@
 import { getRetryDelayMs } from '../../utils/timeout.js';
-import { isContentEdit } from './pendingOperation.js';
 
 const REFUSAL_CODES = [
   'invalid-argument',
@@ -8,44 +7,22 @@ const REFUSAL_CODES = [
   'aborted',
 ];
 // A handler that keeps throwing must not block the operations behind it.
-const MAX_INTERNAL_ERROR_ATTEMPTS = 5;
-
-function isRefusal(error, operation) {
-  const isPersistentServerError =
-    error.code === 'internal' &&
-    operation.isQueueable &&
-    operation.attempts >= MAX_INTERNAL_ERROR_ATTEMPTS;
-  return REFUSAL_CODES.includes(error.code) || isPersistentServerError;
-}
+const MAX_INTERNAL_ERROR_COUNT = 5;
 
 /** Sends pending operations in order, one at a time, and retries failures with backoff. */
 export class OperationReplayer {
   #options;
   #isEnabled = false;
   #isRunning = false;
-  #failureCount = 0;
+  #consecutiveErrorCodes = [];
   #retryTimer;
 
   /**
-   * `onAnswer(operationId, { result } | { error })` runs inside `runExclusively`, once the
-   * server's answer is stored. `onFailure(error)` reports an attempt that will be retried.
+   * `onResponse(operationId, response)` and `onRefusal(operationId, error)` store the server's
+   * answer. `onFailure(error)` reports an attempt that will be retried.
    */
-  constructor({
-    store,
-    runExclusively,
-    sendOperation,
-    storeDocuments,
-    onAnswer,
-    onFailure,
-  }) {
-    this.#options = {
-      store,
-      runExclusively,
-      sendOperation,
-      storeDocuments,
-      onAnswer,
-      onFailure,
-    };
+  constructor({ store, sendOperation, onResponse, onRefusal, onFailure }) {
+    this.#options = { store, sendOperation, onResponse, onRefusal, onFailure };
   }
 
   setEnabled(isEnabled) {
@@ -60,25 +37,16 @@ export class OperationReplayer {
     }
     this.#isRunning = true;
     try {
-      while (this.#isEnabled && this.#findNextOperation()) {
-        await this.#sendNextOperation();
-        this.#failureCount = 0;
+      let operation = this.#findNextOperation();
+      while (this.#isEnabled && operation) {
+        await this.#attemptOperation(operation);
+        this.#consecutiveErrorCodes = [];
+        operation = this.#findNextOperation();
       }
     } catch (error) {
       this.#scheduleRetry(error);
     } finally {
       this.#isRunning = false;
-    }
-  }
-
-  #scheduleRetry(error) {
-    if (this.#isEnabled) {
-      this.#retryTimer = setTimeout(
-        () => this.replayOperations(),
-        getRetryDelayMs(this.#failureCount),
-      );
-      this.#failureCount += 1;
-      this.#options.onFailure(error);
     }
   }
 
@@ -93,79 +61,37 @@ export class OperationReplayer {
       );
   }
 
-  async #sendNextOperation() {
-    const { runExclusively, sendOperation, storeDocuments } = this.#options;
-    const operation = await runExclusively(() => this.#recordAttempt());
-    if (!operation) {
-      return;
-    }
-    let response;
+  async #attemptOperation(operation) {
+    const { store, sendOperation, onResponse, onRefusal } = this.#options;
+    store.countAttempt(operation);
     try {
-      response = await sendOperation(operation);
+      await onResponse(operation.id, await sendOperation(operation));
     } catch (error) {
-      if (!isRefusal(error, operation)) {
+      if (!this.#isRefusal(error, operation)) {
         throw error;
       }
-      await runExclusively(() => this.#recordRefusal(operation.id, error));
-      return;
+      await onRefusal(operation.id, error);
     }
-    // The cache is written first, so the change stays visible when the operation is removed.
-    const { documents, ...result } = response;
-    await storeDocuments(documents);
-    await runExclusively(() =>
-      this.#recordAcknowledgement(operation.id, result),
-    );
   }
 
-  // The attempt is stored before it is made, because the body must never change afterwards.
-  async #recordAttempt() {
-    const nextOperation = this.#findNextOperation();
-    if (!nextOperation) {
-      return null;
+  #isRefusal({ code }, { isQueueable }) {
+    if (code !== 'internal') {
+      return REFUSAL_CODES.includes(code);
     }
-    const operation = {
-      ...nextOperation,
-      attempts: nextOperation.attempts + 1,
-    };
-    await this.#options.store.saveOperation(operation);
-    return operation;
+    const earlierErrorCount = this.#consecutiveErrorCodes.filter(
+      earlierCode => earlierCode === 'internal',
+    ).length;
+    return isQueueable && earlierErrorCount + 1 >= MAX_INTERNAL_ERROR_COUNT;
   }
 
-  async #recordRefusal(operationId, error) {
-    const { store, onAnswer } = this.#options;
-    const operation = store.getOperation(operationId);
-    await store.saveOperation({
-      ...operation,
-      // An online-only operation has no local change to compare with the server's version.
-      status:
-        error.code === 'aborted' && operation.isQueueable
-          ? 'conflict'
-          : 'notSent',
-      error: { code: error.code, details: error.details },
-    });
-    await onAnswer(operationId, { error });
-  }
-
-  async #recordAcknowledgement(operationId, result) {
-    const { store, onAnswer } = this.#options;
-    const operation = store.getOperation(operationId);
-    // The user was told "Not confirmed" and may try again, which must reuse this id.
-    if (operation.status === 'unconfirmed') {
-      return;
-    }
-    const nextEdit = store
-      .getDocumentOperations(operation.documentPath)
-      .find(
-        laterOperation =>
-          laterOperation.attempts === 0 && isContentEdit(laterOperation),
+  #scheduleRetry(error) {
+    if (this.#isEnabled) {
+      this.#retryTimer = setTimeout(
+        () => this.replayOperations(),
+        getRetryDelayMs(this.#consecutiveErrorCodes.length),
       );
-    if (nextEdit && isContentEdit(operation)) {
-      await store.saveOperation({
-        ...nextEdit,
-        body: { ...nextEdit.body, baseVersion: result.contentVersion },
-      });
+      this.#consecutiveErrorCodes.push(error.code);
+      this.#options.onFailure(error);
     }
-    await store.removeOperations([operation]);
-    await onAnswer(operationId, { result });
   }
 }

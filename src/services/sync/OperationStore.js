@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla';
-import { OperationError } from '#domain/OperationError.js';
-import { findStorageKeys } from './cacheStorage.js';
+import { findStorageKeys, throwStorageError } from './cacheStorage.js';
+import { isRefused } from './pendingOperation.js';
 
-function createStorageError(cause) {
-  return new OperationError(
-    'resource-exhausted',
-    'storage_failed',
-    `Queue storage write failed: ${cause.message}`,
-  );
+function parseOperation(storedValue) {
+  const operation = JSON.parse(storedValue);
+  // The app stopped before an online-only operation was answered, so it counts as attempted.
+  return !operation.isQueueable && operation.status === 'pending'
+    ? { ...operation, status: 'unconfirmed', attempts: operation.attempts + 1 }
+    : operation;
 }
 
 /**
@@ -32,16 +32,9 @@ export class OperationStore {
       await findStorageKeys(this.#storage, this.#keyPrefix),
     );
     const operations = Object.values(valuesByKey)
-      .map(value => JSON.parse(value))
-      // The app stopped before an online-only operation was answered, so its outcome is unknown.
-      .map(operation =>
-        !operation.isQueueable && operation.status === 'pending'
-          ? { ...operation, status: 'unconfirmed' }
-          : operation,
-      )
+      .map(parseOperation)
       .sort((left, right) => left.sequenceNumber - right.sequenceNumber);
-    operations.forEach(operation => this.#indexOperation(operation));
-    this.state.setState({ operations });
+    this.#setOperations(operations);
   }
 
   getOperations() {
@@ -75,21 +68,30 @@ export class OperationStore {
       .filter(Boolean);
   }
 
+  /** Returns a refused operation that `operation` waits for, directly or through others. */
+  findRefusedDependency(operation) {
+    const dependencies = new Set(this.getDependencies(operation));
+    // A Set's iterator also visits the elements that are added meanwhile.
+    for (const dependency of dependencies) {
+      this.getDependencies(dependency).forEach(next => dependencies.add(next));
+    }
+    return [...dependencies].find(isRefused);
+  }
+
   /** Returns the operations that wait for operation `id`, directly or through others. */
   getDependents(id) {
-    const blockingIds = new Set([id]);
-    for (const operation of this.getOperations()) {
-      if (
-        operation.dependsOnOperationIds.some(dependencyId =>
-          blockingIds.has(dependencyId),
+    const operations = this.getOperations();
+    const blockedIds = new Set([id]);
+    for (const blockedId of blockedIds) {
+      operations
+        .filter(operation =>
+          operation.dependsOnOperationIds.includes(blockedId),
         )
-      ) {
-        blockingIds.add(operation.id);
-      }
+        .forEach(operation => blockedIds.add(operation.id));
     }
-    return [...blockingIds]
-      .slice(1)
-      .map(dependentId => this.getOperation(dependentId));
+    return operations.filter(
+      operation => operation.id !== id && blockedIds.has(operation.id),
+    );
   }
 
   /** `listener(documentPath)` runs whenever the operations on a document change. */
@@ -97,46 +99,42 @@ export class OperationStore {
     this.#documentListeners.push(listener);
   }
 
-  async saveOperation(operation) {
-    try {
-      await this.#storage.setItem(
-        this.#keyPrefix + operation.id,
-        JSON.stringify(operation),
-      );
-    } catch (error) {
-      throw createStorageError(error);
-    }
-    this.#setOperation(operation);
+  /** Adds or replaces `operations` in one storage write. */
+  async saveOperations(operations) {
+    const entries = operations.map(operation => [
+      this.#keyPrefix + operation.id,
+      JSON.stringify(operation),
+    ]);
+    await this.#storage
+      .setMany(Object.fromEntries(entries))
+      .catch(throwStorageError);
+    this.#setOperations(operations);
   }
 
-  /** Needs no storage write, because loadOperations derives the same status. */
+  /** Is stored only with the operation's next change, so the queue drains on a full disk. */
+  countAttempt(operation) {
+    this.#setOperations([{ ...operation, attempts: operation.attempts + 1 }]);
+  }
+
+  /** Needs no storage write, because parseOperation derives the same status. */
   markUnconfirmed(operation) {
-    this.#setOperation({ ...operation, status: 'unconfirmed' });
+    this.#setOperations([{ ...operation, status: 'unconfirmed' }]);
   }
 
-  async removeOperations(removedOperations) {
-    try {
-      await this.#storage.removeMany(
-        removedOperations.map(({ id }) => this.#keyPrefix + id),
-      );
-    } catch (error) {
-      throw createStorageError(error);
-    }
-    for (const { id, documentPath } of removedOperations) {
+  async removeOperations(operations) {
+    await this.#storage
+      .removeMany(operations.map(({ id }) => this.#keyPrefix + id))
+      .catch(throwStorageError);
+    for (const { id, documentPath } of operations) {
       this.#operationsById.delete(id);
       this.#operationIdsByDocumentPath.get(documentPath).delete(id);
     }
-    this.#publishChanges([...this.#operationsById.values()], removedOperations);
+    this.#publishChanges(operations);
   }
 
-  #setOperation(operation) {
-    const operations = this.getOperation(operation.id)
-      ? this.getOperations().map(storedOperation =>
-          storedOperation.id === operation.id ? operation : storedOperation,
-        )
-      : this.getOperations().concat(operation);
-    this.#indexOperation(operation);
-    this.#publishChanges(operations, [operation]);
+  #setOperations(operations) {
+    operations.forEach(operation => this.#indexOperation(operation));
+    this.#publishChanges(operations);
   }
 
   #indexOperation(operation) {
@@ -149,8 +147,8 @@ export class OperationStore {
     this.#operationsById.set(operation.id, operation);
   }
 
-  #publishChanges(operations, changedOperations) {
-    this.state.setState({ operations });
+  #publishChanges(changedOperations) {
+    this.state.setState({ operations: [...this.#operationsById.values()] });
     for (const { documentPath } of changedOperations) {
       this.#documentListeners.forEach(listener => listener(documentPath));
     }

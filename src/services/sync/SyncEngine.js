@@ -1,4 +1,3 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
 import {
   applyTimeout,
@@ -9,7 +8,7 @@ import {
 import { convertFirebaseError } from '../firebase/convertFirebaseError.js';
 import { requireIdToken } from '../firebase/idToken.js';
 import { runInitialSync } from './runInitialSync.js';
-import { pingServer } from './serverQueries.js';
+import { pingServer, resetConnection } from './serverQueries.js';
 import { subscribeToChanges } from './subscribeToChanges.js';
 
 // The SDK does not notice a connection that stays open and stops answering.
@@ -113,8 +112,7 @@ export class SyncEngine {
       requireIdToken(auth, userId, { forceRefresh }),
     );
     if (previousError?.code === 'unavailable' && !signal.aborted) {
-      // Replaces a dead stream, and skips the SDK's own backoff.
-      await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+      await resetConnection(firestore);
     }
     if (!checkpoint.values.cursor) {
       await checkpoint.saveValues({

@@ -13,12 +13,21 @@ function getSyncStatus(operations) {
     : undefined;
 }
 
-function isOverlaid(operation, serverDocument) {
+function isBehindRefusal(operation, operations) {
+  return operations.some(
+    dependency =>
+      operation.dependsOnOperationIds.includes(dependency.id) &&
+      (isRefused(dependency) || isBehindRefusal(dependency, operations)),
+  );
+}
+
+function isOverlaid(operation, serverDocument, operations) {
   if (!operation.localChanges || (operation.isCreation && serverDocument)) {
     return false;
   }
   if (!isContentEdit(operation)) {
-    return !isRefused(operation);
+    // A waiting submission would otherwise freeze the draft that the user has to correct.
+    return !isRefused(operation) && !isBehindRefusal(operation, operations);
   }
   // A refused edit stays visible so that the user can correct it. A newer server version has
   // either applied the edit or conflicts with it.
@@ -33,7 +42,7 @@ export function applyOperations(id, serverDocument, operations) {
   let document = serverDocument;
   for (const operation of operations) {
     if (
-      isOverlaid(operation, serverDocument) &&
+      isOverlaid(operation, serverDocument, operations) &&
       (document || operation.isCreation)
     ) {
       const contentVersion =

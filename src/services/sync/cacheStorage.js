@@ -1,9 +1,19 @@
+import { OperationError } from '#domain/OperationError.js';
+
 const CACHE_FORMAT_VERSION = 1;
 const CACHE_KEY_PREFIX = 'cache/';
 
 /** A change of role or `accessVersion` gives a new prefix, and so an empty cache. */
 export function getCacheKeyPrefix(user) {
   return `${CACHE_KEY_PREFIX}${user.id}:${user.role}:${CACHE_FORMAT_VERSION}:${user.accessVersion}/`;
+}
+
+export function throwStorageError(cause) {
+  throw new OperationError(
+    'resource-exhausted',
+    'storage_failed',
+    `Storage write failed: ${cause.message}`,
+  );
 }
 
 export async function findStorageKeys(storage, keyPrefix) {
@@ -36,16 +46,16 @@ export function createCacheStorage(storage, user) {
       );
     },
     async writeEntries(entries) {
-      if (!isClosed) {
-        await storage.setMany(
-          Object.fromEntries(
-            entries.map(([key, value]) => [
-              keyPrefix + key,
-              JSON.stringify(value),
-            ]),
-          ),
-        );
+      if (isClosed) {
+        return;
       }
+      const storedEntries = entries.map(([key, value]) => [
+        keyPrefix + key,
+        JSON.stringify(value),
+      ]);
+      await storage
+        .setMany(Object.fromEntries(storedEntries))
+        .catch(throwStorageError);
     },
     removeValues(keys) {
       return storage.removeMany(keys.map(key => keyPrefix + key));

@@ -3,6 +3,14 @@ import { v4 as generateUuid } from 'uuid';
 // Every later release must replay this format; docs/architecture.md describes it.
 const OPERATION_FORMAT_VERSION = 1;
 
+// A refused status change is not shown on its document, so later changes do not build on it.
+function isPrerequisite(operation) {
+  return (
+    operation.isQueueable &&
+    (!isRefused(operation) || operation.isCreation || isContentEdit(operation))
+  );
+}
+
 /**
  * Creates a PendingOp from an operation request, which has:
  * - `method` and `path`: `call` and a callable name, or `set` and a document path.
@@ -23,7 +31,7 @@ export function createPendingOperation(
 ) {
   const previousOperation = operationStore
     .getDocumentOperations(request.documentPath)
-    .findLast(operation => operation.isQueueable);
+    .findLast(isPrerequisite);
   const referencedCreations = referencedPaths
     .flatMap(path => operationStore.getDocumentOperations(path))
     .filter(operation => operation.isCreation);
@@ -45,6 +53,11 @@ export function createPendingOperation(
     status: 'pending',
     error: null,
   };
+}
+
+/** Returns `operation` as it is queued for another attempt. */
+export function resetOperation(operation) {
+  return { ...operation, status: 'pending', error: null };
 }
 
 export function isContentEdit(operation) {

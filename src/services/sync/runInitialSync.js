@@ -62,13 +62,14 @@ export async function runInitialSync({
     // of rewritten bytes linear.
     if (isStepComplete || bufferedDocuments.length >= storedCount) {
       await cache.mergeDocuments(step.collectionName, bufferedDocuments);
-      await checkpoint.saveValues({
-        stepIndex,
-        pageCursor,
-        isInitialSyncComplete: stepIndex === steps.length,
-      });
+      await checkpoint.saveValues({ stepIndex, pageCursor });
       storedCount = isStepComplete ? 0 : storedCount + bufferedDocuments.length;
       bufferedDocuments = [];
     }
   }
+  // Until the listeners have caught up, the cache is complete only as of the cursor.
+  await checkpoint.saveValues({
+    isInitialSyncComplete: true,
+    lastSyncedAt: checkpoint.values.cursor,
+  });
 }

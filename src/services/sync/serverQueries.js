@@ -1,7 +1,9 @@
 import {
   collection,
+  disableNetwork,
   doc,
   documentId,
+  enableNetwork,
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
@@ -99,6 +101,13 @@ export async function fetchDocument(firestore, path) {
 /** Rejects unless the server answers. Unlike a get, an aggregation is never served by a listener. */
 export function pingServer(firestore) {
   return awaitResponse(getCountFromServer(collection(firestore, 'appConfig')));
+}
+
+/** Replaces a dead stream, and skips the SDK's own backoff. */
+export function resetConnection(firestore) {
+  return awaitResponse(
+    Promise.all([disableNetwork(firestore), enableNetwork(firestore)]),
+  );
 }
 
 /** Calls `onDocument` with the server's document, or null, on each change. Returns `unsubscribe`. */

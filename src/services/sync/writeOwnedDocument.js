@@ -13,8 +13,10 @@ import { createPermissionError } from '#domain/OperationError.js';
 export async function writeOwnedDocument(
   firestore,
   userId,
-  { id: operationId, path, body },
+  { id, correctionId, path, body },
 ) {
+  // A corrected body must not pass for a replay of the original one.
+  const operationId = correctionId ?? id;
   const { baseVersion, ...content } = body;
   const reference = doc(firestore, path);
 
@@ -59,7 +61,8 @@ export async function writeOwnedDocument(
   });
   return {
     id: document.id,
-    contentVersion: document.contentVersion,
+    // On a replay, the document can include later edits by the server.
+    contentVersion: Math.min(document.contentVersion, baseVersion + 1),
     documents: { [path]: document },
   };
 }
