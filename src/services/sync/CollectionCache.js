@@ -26,12 +26,14 @@ function createRetentionFilter({ openCondition }, cursor) {
  */
 export class CollectionCache {
   #entriesByName;
+  #cacheStorage;
   #queryClient;
   #operationStore;
   #loading;
   #runExclusively = createMutex();
 
   constructor({ collections, cacheStorage, queryClient, operationStore }) {
+    this.#cacheStorage = cacheStorage;
     this.#queryClient = queryClient;
     this.#operationStore = operationStore;
     this.#entriesByName = new Map(
@@ -84,9 +86,11 @@ export class CollectionCache {
   }
 
   async #loadEntries(cursor) {
+    const storedKeys = await this.#cacheStorage.listKeys();
     for (const entry of this.#entriesByName.values()) {
       const { collection, store } = entry;
       const serverDocuments = await store.loadDocuments(
+        storedKeys,
         createRetentionFilter(collection, cursor),
       );
       const overlaidDocuments = this.#operationStore

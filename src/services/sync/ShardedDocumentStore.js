@@ -19,22 +19,22 @@ export class ShardedDocumentStore {
   constructor(collection, cacheStorage) {
     this.#collection = collection;
     this.#cacheStorage = cacheStorage;
-    this.#shards = [];
+    this.#shards = Array.from({ length: collection.shardCount }, () => []);
   }
 
-  /** Reads the stored documents, keeps those that satisfy `isRetained`, and returns them. */
-  async loadDocuments(isRetained) {
-    const keys = Array.from(
-      { length: this.#collection.shardCount },
-      (_, shardIndex) => this.#getShardKey(shardIndex),
+  /** Reads the shards among `storedKeys`, keeps the documents that satisfy `isRetained`, and returns them. */
+  async loadDocuments(storedKeys, isRetained) {
+    const unreadIndexes = [...this.#shards.keys()].filter(shardIndex =>
+      storedKeys.has(this.#getShardKey(shardIndex)),
     );
-    for (let offset = 0; offset < keys.length; offset += SHARDS_PER_READ) {
+    while (unreadIndexes.length > 0) {
+      const shardIndexes = unreadIndexes.splice(0, SHARDS_PER_READ);
       const shards = await this.#cacheStorage.readValues(
-        keys.slice(offset, offset + SHARDS_PER_READ),
+        shardIndexes.map(shardIndex => this.#getShardKey(shardIndex)),
       );
-      this.#shards.push(
-        ...shards.map(shard => shard?.filter(isRetained) ?? []),
-      );
+      shardIndexes.forEach((shardIndex, batchIndex) => {
+        this.#shards[shardIndex] = shards[batchIndex]?.filter(isRetained) ?? [];
+      });
     }
     return this.#shards.flat();
   }

@@ -36,6 +36,10 @@ export function createCacheStorage(storage, user) {
   let isClosed = false;
 
   return {
+    async listKeys() {
+      const keys = await findStorageKeys(storage, keyPrefix);
+      return new Set(keys.map(key => key.slice(keyPrefix.length)));
+    },
     /** Returns the value of each key, or null where none is stored. */
     async readValues(keys) {
       const valuesByKey = await storage.getMany(
