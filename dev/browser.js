@@ -5,7 +5,7 @@ import { TEST_PASSWORD } from './testLogins.js';
 export function launchBrowser() {
   return chromium.launch({
     executablePath: findChromiumPath(),
-    args: ['--disable-background-networking'],
+    args: ['--disable-background-networking', '--disable-gpu'],
   });
 }
 

@@ -50,13 +50,11 @@ export function createFakePhone(serviceOverrides) {
           .mockResolvedValue({ status: 'selected', uri: PHOTO_URI }),
       },
       location: {
-        getCurrentPosition: jest
-          .fn()
-          .mockResolvedValue({
-            status: 'granted',
-            latitude: 23.9905,
-            longitude: 90.3877,
-          }),
+        getCurrentPosition: jest.fn().mockResolvedValue({
+          status: 'granted',
+          latitude: 23.9905,
+          longitude: 90.3877,
+        }),
       },
       documentSharing: {
         sharePdf: jest.fn().mockResolvedValue({ status: 'shared' }),

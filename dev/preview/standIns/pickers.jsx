@@ -4,9 +4,15 @@ function PickerDialog({ isVisible, onConfirm, onCancel, ...inputProps }) {
   if (!isVisible) {
     return null;
   }
+
+  function handleSubmit(event) {
+    event.preventDefault();
+    onConfirm(new FormData(event.target).get('value'));
+  }
+
   return createPortal(
     <dialog ref={dialog => dialog?.showModal()} onCancel={onCancel}>
-      <form action={formData => onConfirm(formData.get('value'))}>
+      <form onSubmit={handleSubmit}>
         <input name="value" required {...inputProps} /> <button>OK</button>{' '}
         <button type="button" onClick={onCancel}>
           Dismiss
