@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DEMO_REQUESTS } from './demoRequests.js';
 
 const ADDRESSES = {
   'Delta Garments': 'Plot 14, Konabari, Gazipur',
@@ -24,126 +25,6 @@ const PROGRESSION = [
   'delivered',
 ];
 
-// `day` is the delivery's offset from today. `loading` is scheduled, with a draft challan.
-// `sent` overrides the dispatched quantities.
-const REQUESTS = [
-  {
-    customer: 'Turag Trousers',
-    day: -11,
-    hour: 10,
-    stage: 'delivered',
-    lines: { 'WV-3180-112-NT': 1200 },
-  },
-  {
-    customer: 'Delta Garments',
-    day: -6,
-    hour: 11,
-    stage: 'delivered',
-    lines: { 'WV-3140-112-WH': 950, 'NW-1035-100-WH': 3000 },
-  },
-  {
-    customer: 'Padma Knitwear',
-    day: -4,
-    hour: 14,
-    stage: 'delivered',
-    lines: { 'KN-2030-150-WH': 1000 },
-  },
-  {
-    customer: 'Teesta Textiles',
-    day: -3,
-    stage: 'submitted',
-    ending: 'rejected',
-    lines: { 'NW-1025-100-BK': 2500 },
-  },
-  {
-    customer: 'Surma Shirts',
-    day: -2,
-    stage: 'approved',
-    ending: 'cancelled',
-    lines: { 'WV-3060-112-WH': 700 },
-  },
-  {
-    customer: 'Rupsha Outerwear',
-    day: -2,
-    hour: 15,
-    stage: 'scheduled',
-    lines: { 'HC-5200-160-NT': 320, 'WI-4070-150-BK': 600 },
-  },
-  {
-    customer: 'Meghna Apparels',
-    day: 0,
-    hour: 9,
-    stage: 'dispatched',
-    lines: {
-      'WV-3140-112-WH': 600,
-      'NW-1035-100-WH': 3000,
-      'KN-2055-150-BK': 400,
-    },
-    sent: { 'NW-1035-100-WH': 2400, 'KN-2055-150-BK': 350 },
-  },
-  {
-    customer: 'Padma Knitwear',
-    day: 0,
-    hour: 11,
-    stage: 'loading',
-    lines: { 'KN-2055-150-BK': 1200, 'KN-2030-150-WH': 850 },
-  },
-  {
-    customer: 'Jamuna Fashions',
-    day: 0,
-    hour: 13,
-    stage: 'scheduled',
-    lines: { 'NW-1035-100-WH': 2500 },
-  },
-  {
-    customer: 'Turag Trousers',
-    day: 1,
-    hour: 10,
-    stage: 'scheduled',
-    lines: { 'WV-3180-112-BK': 900 },
-  },
-  {
-    customer: 'Surma Shirts',
-    day: 1,
-    stage: 'approved',
-    lines: { 'WV-3140-112-WH': 800, 'WV-3090-90-WH': 650 },
-  },
-  {
-    customer: 'Delta Garments',
-    day: 3,
-    stage: 'approved',
-    lines: { 'WV-3060-112-WH': 1500, 'NW-1025-100-WH': 2000 },
-  },
-  {
-    customer: 'Rupsha Outerwear',
-    day: 3,
-    stage: 'submitted',
-    lines: { 'WI-4070-150-WH': 450 },
-  },
-  {
-    customer: 'Jamuna Fashions',
-    day: 4,
-    stage: 'submitted',
-    lines: { 'EB-7045-100-WH': 62.5, 'BU-6260-112-BK': 300 },
-  },
-  {
-    customer: 'Delta Garments',
-    day: 4,
-    stage: 'submitted',
-    lines: {
-      'WV-3140-112-WH': 900,
-      'NW-1035-100-WH': 3000,
-      'KN-2055-150-BK': 500,
-    },
-  },
-  {
-    customer: 'Meghna Apparels',
-    day: 6,
-    stage: 'draft',
-    lines: { 'NW-1050-90-WH': 1200 },
-  },
-];
-
 function createLines(quantitiesByItemId) {
   return Object.entries(quantitiesByItemId).map(([itemId, qty]) => ({
     itemId,
@@ -154,7 +35,7 @@ function createLines(quantitiesByItemId) {
 async function seedRequest(
   seeder,
   { id: customerId, owner },
-  { customer, day, hour, stage, ending, lines, sent },
+  { customer, day, hour, stage, ending, lines, sent, returned },
   requestIndex,
 ) {
   const { callAt, getDate, getInstant } = seeder;
@@ -220,6 +101,16 @@ async function seedRequest(
           requestIndex,
         ),
       }),
+    backordered: () =>
+      callAt(getInstant(day + 1, 10), owner, 'createBackorderRequest', {
+        requestId,
+      }),
+    returned: () =>
+      callAt(getInstant(day + 1, 11), warehouse, 'recordReturn', {
+        challanId,
+        reason: returned.reason,
+        lines: createLines(returned.lines),
+      }),
   };
 
   const stages = [
@@ -232,7 +123,7 @@ async function seedRequest(
 }
 
 export async function seedDeliveries(seeder, partnersByName) {
-  for (const [requestIndex, request] of REQUESTS.entries()) {
+  for (const [requestIndex, request] of DEMO_REQUESTS.entries()) {
     await seedRequest(
       seeder,
       partnersByName[request.customer],

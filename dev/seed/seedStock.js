@@ -100,7 +100,7 @@ const MOVEMENTS = [
   ['WV-3140-112-WH', -26, 'out', 500, 'Issued to slitting'],
   ['WV-3140-112-WH', -22, 'out', 1400, 'Issued to slitting'],
   ['WV-3140-112-WH', -16, 'in', 1900, 'From production'],
-  ['WV-3140-112-WH', -14, 'adjust', -12.5, 'Remeasured'],
+  ['WV-3140-112-WH', -14, 'adjust', -12.5, 'Adjusted after count'],
   ['NW-1035-100-WH', -18, 'out', 1000, 'Issued to slitting'],
   ['KN-2055-150-WH', -15, 'out', 20, 'Sample'],
 ];

@@ -32,6 +32,10 @@ export function isRequestTransitionAllowed(request, transition) {
   return REQUEST_SOURCE_STATUSES[transition].includes(request.status);
 }
 
+export function isRequestUndispatched(request) {
+  return UNDISPATCHED_STATUSES.includes(request.status);
+}
+
 export function getNewRequestFields(context) {
   return {
     ...getCreationFields(context),
@@ -67,7 +71,7 @@ export function getReturnableLines(request) {
 
 /** Returns the stored fields that exist so that queries can select on them. */
 export function getDerivedRequestFields(request) {
-  const isUndispatched = UNDISPATCHED_STATUSES.includes(request.status);
+  const isUndispatched = isRequestUndispatched(request);
   const isFullyReturned =
     request.returns.length > 0 && getReturnableLines(request).length === 0;
   const isInTransit = request.status === 'dispatched' && !isFullyReturned;

@@ -8,6 +8,11 @@ async function openRecord(phone, segment, rowPattern) {
   await phone.openRow(rowPattern);
 }
 
+async function openReturnForm(phone) {
+  await openRecord(phone, 'Challans', /Meghna Apparels Dispatched/);
+  await phone.pressButton('Record return');
+}
+
 export default [
   {
     name: 'request-list',
@@ -55,6 +60,29 @@ export default [
       await openRecord(phone, 'Requests', /Delta Garments Submitted/);
       await phone.pressButton('Reject');
       await phone.pressButton('Reject request');
+    },
+  },
+  {
+    name: 'request-repeat-shortfall',
+    login: 'sales',
+    async showScreen(phone) {
+      await openRecord(phone, 'Requests', /Delta Garments Submitted/);
+      await phone.pressButton('Repeat');
+    },
+  },
+  {
+    name: 'request-balance-due',
+    login: 'sales',
+    showScreen: phone =>
+      openRecord(phone, 'Requests', /Meghna Apparels Balance due/),
+  },
+  {
+    name: 'request-balance-draft',
+    login: 'secondSales',
+    async showScreen(phone) {
+      await openSegment(phone, 'Requests');
+      await phone.searchFor('Turag');
+      await phone.openRow(/Turag Trousers Draft/);
     },
   },
   {
@@ -138,5 +166,26 @@ export default [
     login: 'manager',
     showScreen: phone =>
       openRecord(phone, 'Challans', /Padma Knitwear Delivered/),
+  },
+  {
+    name: 'challan-returned',
+    login: 'warehouse',
+    showScreen: phone =>
+      openRecord(phone, 'Challans', /Teesta Textiles Returned/),
+  },
+  {
+    name: 'challan-return-form',
+    login: 'warehouse',
+    showScreen: openReturnForm,
+  },
+  {
+    name: 'challan-return-form-invalid',
+    login: 'warehouse',
+    async showScreen(phone) {
+      await openReturnForm(phone);
+      await phone.pressButton(/WV-3140-112-WH/);
+      await phone.fillField('Quantity of WV-3140-112-WH', '650');
+      await phone.pressButton('Return to stock');
+    },
   },
 ];

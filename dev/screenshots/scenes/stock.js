@@ -1,7 +1,7 @@
-async function openItem(phone) {
+async function openItem(phone, code = 'WV-3140-112-WH') {
   await phone.selectTab('Stock');
-  await phone.searchFor('WV-3140-112-WH');
-  await phone.openRow(/WV-3140-112-WH/);
+  await phone.searchFor(code);
+  await phone.openRow(new RegExp(code));
 }
 
 async function openMovementForm(phone, type) {
@@ -42,7 +42,47 @@ export default [
     isEmptyCompany: true,
     showScreen: phone => phone.selectTab('Stock'),
   },
-  { name: 'stock-item', login: 'warehouse', showScreen: openItem },
+  {
+    name: 'stock-item',
+    login: 'warehouse',
+    async showScreen(phone) {
+      await openItem(phone);
+      await phone.waitForText('Days of cover');
+    },
+  },
+  {
+    name: 'stock-item-large-figures',
+    login: 'sales',
+    async showScreen(phone) {
+      await openItem(phone, 'NW-1035-100-WH');
+      await phone.waitForText('Days of cover');
+    },
+  },
+  {
+    name: 'stock-item-unused',
+    login: 'warehouse',
+    async showScreen(phone) {
+      await openItem(phone, 'WI-4070-150-GY');
+      await phone.waitForText('Days of cover');
+    },
+  },
+  {
+    name: 'stock-item-commitments',
+    login: 'manager',
+    async showScreen(phone) {
+      await openItem(phone);
+      await phone.waitForText('Days of cover');
+      await phone.page.getByText('Barcode').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'stock-item-offline',
+    login: 'warehouse',
+    async showScreen(phone) {
+      await phone.setDeviceState({ isOffline: true });
+      await openItem(phone);
+    },
+  },
   {
     name: 'stock-item-form-invalid',
     login: 'warehouse',
@@ -89,6 +129,7 @@ export default [
       await openScanner(phone);
       await phone.pressButton('Turn torch on');
       await phone.setDeviceState({ scan: { text: '4006381333931' } });
+      await phone.waitForText('No item has the code 4006381333931');
     },
   },
   {

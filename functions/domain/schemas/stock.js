@@ -59,6 +59,10 @@ export const postMovementSchema = movementContentSchema.shape({
   ),
 });
 
+export const stockCountFormSchema = object({
+  countedQty: createQuantitySchema('nonNegative'),
+});
+
 export const scannedTextSchema = object({
   text: createTextSchema(MAX_TEXT_LENGTHS.barcode),
 });

@@ -10,6 +10,7 @@ import {
   requestIdSchema,
   saveRequestSchema,
 } from '../../domain/schemas/requests.js';
+import { getDateInZone } from '../../domain/time.js';
 import { allocateNumber } from '../operations/allocateNumber.js';
 import { assertStatus } from '../operations/assertions.js';
 import { getDocumentResult } from '../operations/documentResult.js';
@@ -99,9 +100,10 @@ export const createBackorderRequest = {
     }
 
     const { customerId, requestedDate, address, customerReference } = request;
+    const today = getDateInZone(context.now, context.timeZone);
     const content = {
       customerId,
-      requestedDate,
+      requestedDate: requestedDate > today ? requestedDate : today,
       address,
       customerReference,
       lines: getBalanceLines(request),

@@ -15,8 +15,11 @@ function describeItem(item) {
   };
 }
 
-/** Selects an unarchived item that is on none of `excludedLines`. */
-export function ItemSheet({ excludedLines, onSelect, onClose }) {
+/**
+ * Selects an unarchived item that is on none of `excludedLines`. `getCaption(item)` returns the
+ * text under its available quantity.
+ */
+export function ItemSheet({ excludedLines, getCaption, onSelect, onClose }) {
   const { t } = useTranslation();
   const { documents, isLoading } = useCollection('stockItems');
   const items = useMemo(() => {
@@ -33,7 +36,10 @@ export function ItemSheet({ excludedLines, onSelect, onClose }) {
       options={items}
       isLoading={isLoading}
       searchOptions={searchStockItems}
-      describeOption={describeItem}
+      describeOption={item => ({
+        ...describeItem(item),
+        valueCaption: getCaption?.(item),
+      })}
       emptyState={{
         icon: PackageIcon,
         title: t('pickers.noItems'),

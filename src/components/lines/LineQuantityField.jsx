@@ -7,11 +7,15 @@ import { IconButton } from '../IconButton.jsx';
 import { Column, Row } from '../layout/Stack.jsx';
 import { useLineItem } from './LineRow.jsx';
 
-/** The quantity of `form.values.lines[lineIndex]`. `getHint(item)` returns the text under it. */
+/**
+ * The quantity of `form.values.lines[lineIndex]`. `getHint(item)` returns the text under it, and
+ * `renderFooter(item)` an element below that.
+ */
 export function LineQuantityField({
   form,
   lineIndex,
   getHint,
+  renderFooter,
   autoFocus,
   isRemovable = true,
 }) {
@@ -51,6 +55,7 @@ export function LineQuantityField({
         autoFocus={autoFocus}
         enterKeyHint="done"
       />
+      {renderFooter?.(item)}
     </Card>
   );
 }

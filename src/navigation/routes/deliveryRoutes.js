@@ -1,6 +1,7 @@
 import { ChallanDetailScreen } from '../../screens/Challans/ChallanDetailScreen.jsx';
 import { ChallanFormScreen } from '../../screens/Challans/ChallanFormScreen.jsx';
 import { DeliveryFormSheet } from '../../screens/Challans/DeliveryFormSheet.jsx';
+import { ReturnFormScreen } from '../../screens/Challans/ReturnFormScreen.jsx';
 import { RequestDetailScreen } from '../../screens/Requests/RequestDetailScreen.jsx';
 import { RequestFormScreen } from '../../screens/Requests/RequestFormScreen.jsx';
 import { RequestRejectionSheet } from '../../screens/Requests/RequestRejectionSheet.jsx';
@@ -14,4 +15,5 @@ export const DELIVERY_ROUTES = [
   { name: 'ChallanDetail', component: ChallanDetailScreen },
   { name: 'ChallanForm', component: ChallanFormScreen },
   { name: 'DeliveryForm', component: DeliveryFormSheet, isSheet: true },
+  { name: 'ReturnForm', component: ReturnFormScreen },
 ];

@@ -4,6 +4,8 @@ import { ItemDetailScreen } from '../../screens/Stock/ItemDetailScreen.jsx';
 import { ItemFormScreen } from '../../screens/Stock/ItemFormScreen.jsx';
 import { MovementFormSheet } from '../../screens/Stock/MovementFormSheet.jsx';
 import { MovementListScreen } from '../../screens/Stock/MovementListScreen.jsx';
+import { StockCountScreen } from '../../screens/StockCount/StockCountScreen.jsx';
+import { StockCountSheet } from '../../screens/StockCount/StockCountSheet.jsx';
 
 export const STOCK_ROUTES = [
   { name: 'ItemDetail', component: ItemDetailScreen },
@@ -12,4 +14,6 @@ export const STOCK_ROUTES = [
   { name: 'MovementForm', component: MovementFormSheet, isSheet: true },
   { name: 'ItemScanner', component: ItemScannerScreen },
   { name: 'BarcodeCapture', component: BarcodeCaptureScreen },
+  { name: 'StockCount', component: StockCountScreen },
+  { name: 'StockCountForm', component: StockCountSheet, isSheet: true },
 ];

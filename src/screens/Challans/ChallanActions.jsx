@@ -11,6 +11,7 @@ import { useAuthorization } from '../../hooks/useAuthorization.js';
 import { useOperationAction } from '../../hooks/useOperationAction.js';
 import { useDispatchChallan } from '../../services/api/challans.js';
 import { useIsOnline } from '../../services/api/syncStatus.js';
+import { ShareChallanButton } from '../Documents/ShareChallanButton.jsx';
 
 function getNextAction(challan, request, isAllowed) {
   if (challan.status === 'draft' && isAllowed('dispatchChallan')) {
@@ -42,6 +43,7 @@ export function ChallanActions({ challan, request }) {
 
   return (
     <ActionBar error={error} hint={hint}>
+      <ShareChallanButton challan={challan} flex={1} />
       {nextAction === 'schedule' && (
         <Button
           label={t('schedule.setSlot')}

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import PencilIcon from 'lucide-react-native/icons/pencil';
+import UndoIcon from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getItemQuantity } from '#domain/lines.js';
 import { formatQuantity } from '#domain/numberFormat.js';
+import { isRequestTransitionAllowed } from '#domain/requests.js';
+import { Button } from '../../components/Button.jsx';
 import { Card, ListCard } from '../../components/Card.jsx';
 import { DetailRow } from '../../components/DetailRow.jsx';
 import { OperationNotices } from '../../components/feedback/OperationNotices.jsx';
@@ -20,6 +23,7 @@ import { TitledSection } from '../../components/TitledSection.jsx';
 import { useAuthorization } from '../../hooks/useAuthorization.js';
 import { usePartnerName } from '../../services/api/partners.js';
 import { ChallanActions } from './ChallanActions.jsx';
+import { ReturnsSection } from './ReturnsSection.jsx';
 
 function ChallanDetail({ challan, request }) {
   const { t } = useTranslation();
@@ -29,6 +33,10 @@ function ChallanDetail({ challan, request }) {
   const { id: challanId, requestId } = challan;
   const isDraft = challan.status === 'draft';
   const isOwner = isAllowed('writeChallan', challan);
+  const isReturnable =
+    isRequestTransitionAllowed(request, 'recordReturn') &&
+    !request.isFullyReturned &&
+    isAllowed('recordReturn');
   const getRequestedCaption = ({ itemId, unit }) =>
     t('challans.ofRequested', {
       quantity: formatQuantity(getItemQuantity(request.lines, itemId), unit),
@@ -59,7 +67,11 @@ function ChallanDetail({ challan, request }) {
         <OperationNotices documentPath={`challans/${challanId}`} />
         <RecordSummary
           title={challan.customerName ?? partnerName}
-          statuses={[challan.status, challan.syncStatus]}
+          statuses={[
+            challan.status,
+            request.isFullyReturned && 'returned',
+            challan.syncStatus,
+          ]}
         >
           <DetailRow
             label={t('requests.request')}
@@ -82,7 +94,7 @@ function ChallanDetail({ challan, request }) {
           }
         >
           <ListCard>
-            {challan.lines.map(line => (
+            {[...challan.lines, ...challan.omittedLines].map(line => (
               <LineRow
                 key={line.itemId}
                 line={line}
@@ -91,6 +103,7 @@ function ChallanDetail({ challan, request }) {
             ))}
           </ListCard>
         </TitledSection>
+        <ReturnsSection request={request} />
         {challan.proofPhotoUrl && (
           <TitledSection title={t('challans.proof')}>
             <Card gap="md">
@@ -113,6 +126,14 @@ function ChallanDetail({ challan, request }) {
             t(`challans.nextSteps.${challan.status}`, { defaultValue: '' })
           }
         />
+        {isReturnable && (
+          <Button
+            label={t('returns.record')}
+            icon={UndoIcon}
+            variant="surface"
+            onPress={() => navigation.navigate('ReturnForm', { challanId })}
+          />
+        )}
       </ScreenContent>
       <ChallanActions challan={challan} request={request} />
     </>

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListItem } from '../../components/ListItem.jsx';
 import { useCalendar } from '../../hooks/useCalendar.js';
+import { useCachedDocument } from '../../services/api/documents.js';
 import { usePartnerName } from '../../services/api/partners.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 
@@ -12,6 +13,8 @@ export const ChallanRow = memo(function ChallanRow({ challan, isCard }) {
   const navigation = useNavigation();
   const { formatInstantDate } = useCalendar();
   const customerName = usePartnerName(challan.customerId);
+  const request = useCachedDocument('deliveryRequests', challan.requestId);
+  const status = request?.isFullyReturned ? 'returned' : challan.status;
   return (
     <ListItem
       isCard={isCard}
@@ -21,7 +24,7 @@ export const ChallanRow = memo(function ChallanRow({ challan, isCard }) {
         formatInstantDate(challan.dispatchedAt ?? challan.createdAt),
         challan.vehicle,
       )}
-      status={challan.syncStatus ?? challan.status}
+      status={challan.syncStatus ?? status}
       onPress={() =>
         navigation.navigate('ChallanDetail', { challanId: challan.id })
       }

@@ -12,6 +12,7 @@ import { useAuthorization } from '../../hooks/useAuthorization.js';
 import { useOperationAction } from '../../hooks/useOperationAction.js';
 import {
   useApproveRequest,
+  useCreateBackorderRequest,
   useSubmitRequest,
 } from '../../services/api/deliveryRequests.js';
 import { useIsOnline } from '../../services/api/syncStatus.js';
@@ -24,6 +25,7 @@ export function RequestActions({ request, challans }) {
   const isOnline = useIsOnline();
   const submitRequest = useSubmitRequest();
   const approveRequest = useApproveRequest();
+  const createBackorderRequest = useCreateBackorderRequest();
   const { runOperation, runningAction, error } = useOperationAction();
 
   const requestId = request.id;
@@ -32,18 +34,28 @@ export function RequestActions({ request, challans }) {
     isAllowed(action, request);
   const isReviewable = isPossible('review', 'reviewRequest');
   const isSchedulable = isPossible('schedule', 'scheduleRequest');
+  const isBalanceRequestable =
+    request.hasBalanceDue && isAllowed('writeRequest', request);
   const hasSlot = request.slotStart !== null;
   const challanId =
     request.challanId ??
     (isSchedulable
       ? challans.find(challan => isAllowed('writeChallan', challan))?.id
       : undefined);
+  const offlineHint =
+    (isReviewable && t('sync.needsConnection.review')) ||
+    (isBalanceRequestable && t('sync.needsConnection.balance'));
+
+  async function requestBalance() {
+    const outcome = await createBackorderRequest({ requestId });
+    if (navigation.isFocused()) {
+      navigation.push('RequestDetail', { requestId: outcome.result.id });
+    }
+    return outcome;
+  }
 
   return (
-    <ActionBar
-      error={error}
-      hint={isReviewable && !isOnline && t('sync.needsConnection.review')}
-    >
+    <ActionBar error={error} hint={!isOnline && offlineHint}>
       {(isPossible('submit', 'writeRequest') || runningAction === 'submit') && (
         <Button
           label={t('requests.submit')}
@@ -100,12 +112,27 @@ export function RequestActions({ request, challans }) {
         <Button
           label={t(challanId ? 'challans.open' : 'challans.create')}
           icon={FileTextIcon}
-          variant={hasSlot ? 'primary' : 'outline'}
+          variant={hasSlot && !isBalanceRequestable ? 'primary' : 'outline'}
           flex={1}
           onPress={() =>
             challanId
               ? navigation.navigate('ChallanDetail', { challanId })
               : navigation.navigate('ChallanForm', { requestId })
+          }
+        />
+      )}
+      {isBalanceRequestable && (
+        <Button
+          label={t('balances.request')}
+          flex={1}
+          isDisabled={!isOnline}
+          isBusy={runningAction === 'requestBalance'}
+          onPress={() =>
+            runOperation(
+              'requestBalance',
+              requestBalance,
+              t('balances.draftCreated'),
+            )
           }
         />
       )}

@@ -1,61 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import PencilIcon from 'lucide-react-native/icons/pencil';
+import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { isRequestTransitionAllowed } from '#domain/requests.js';
+import { Button } from '../../components/Button.jsx';
 import { ListCard } from '../../components/Card.jsx';
-import { DetailRow } from '../../components/DetailRow.jsx';
-import { Notice } from '../../components/feedback/Notice.jsx';
 import { OperationNotices } from '../../components/feedback/OperationNotices.jsx';
 import { OwnerNotice } from '../../components/feedback/OwnerNotice.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
 import { DocumentLoader } from '../../components/layout/DocumentLoader.jsx';
 import { ScreenContent } from '../../components/layout/ScreenContent.jsx';
 import { ScreenHeader } from '../../components/layout/ScreenHeader.jsx';
-import { LineRow } from '../../components/lines/LineRow.jsx';
-import { RecordSummary } from '../../components/RecordSummary.jsx';
 import { Timeline } from '../../components/Timeline.jsx';
 import { TitledSection } from '../../components/TitledSection.jsx';
 import { useAuthorization } from '../../hooks/useAuthorization.js';
-import { useCalendar } from '../../hooks/useCalendar.js';
 import { useRequestChallans } from '../../services/api/challans.js';
-import { usePartnerName } from '../../services/api/partners.js';
 import { ChallanRow } from '../Challans/ChallanRow.jsx';
+import { ReturnsSection } from '../Challans/ReturnsSection.jsx';
 import { CancelRequestButton } from './CancelRequestButton.jsx';
 import { RequestActions } from './RequestActions.jsx';
-import { useRequestStatuses } from './useRequestStatuses.js';
-
-function RequestSummary({ request }) {
-  const { t } = useTranslation();
-  const { formatLongDate, formatInstant } = useCalendar();
-  return (
-    <RecordSummary
-      title={usePartnerName(request.customerId)}
-      statuses={useRequestStatuses(request)}
-    >
-      <DetailRow
-        label={t('fields.requestedDate')}
-        value={formatLongDate(request.requestedDate)}
-      />
-      <DetailRow label={t('requests.deliverTo')} value={request.address} />
-      <DetailRow
-        label={t('fields.customerReference')}
-        value={request.customerReference}
-      />
-      <DetailRow
-        label={t('fields.slotStart')}
-        value={request.slotStart && formatInstant(request.slotStart)}
-      />
-      <DetailRow label={t('fields.vehicle')} value={request.vehicle} />
-      {request.rejectReason && (
-        <Notice
-          tone="critical"
-          title={t('requests.rejectReason')}
-          message={request.rejectReason}
-        />
-      )}
-    </RecordSummary>
-  );
-}
+import { RequestLines } from './RequestLines.jsx';
+import { RequestSummary } from './RequestSummary.jsx';
 
 function RequestDetail({ request }) {
   const { t } = useTranslation();
@@ -98,11 +63,7 @@ function RequestDetail({ request }) {
           title={t('fields.lines')}
           caption={t('lines.count', { count: request.lines.length })}
         >
-          <ListCard>
-            {request.lines.map(line => (
-              <LineRow key={line.itemId} line={line} />
-            ))}
-          </ListCard>
+          <RequestLines request={request} />
         </TitledSection>
         {challans.length > 0 && (
           <TitledSection
@@ -115,10 +76,23 @@ function RequestDetail({ request }) {
             </ListCard>
           </TitledSection>
         )}
+        <ReturnsSection request={request} />
         <Timeline
           events={request.events}
           nextStep={!request.isFullyReturned && nextStep}
         />
+        {isAllowed('writeRequest') && (
+          <Button
+            label={t('requests.repeat')}
+            icon={RepeatIcon}
+            variant="surface"
+            onPress={() =>
+              navigation.navigate('RequestForm', {
+                sourceRequestId: request.id,
+              })
+            }
+          />
+        )}
         <CancelRequestButton request={request} />
       </ScreenContent>
       <RequestActions request={request} challans={challans} />

@@ -12,7 +12,16 @@ import { joinDetails } from '../../utils/joinDetails.js';
 import { OrderList } from '../Logistics/OrderList.jsx';
 import { useRequestStatuses } from './useRequestStatuses.js';
 
-const FILTERS = createStatusFilters(REQUEST_STATUSES);
+const [ALL_FILTER, ...STATUS_FILTERS] = createStatusFilters(REQUEST_STATUSES);
+const FILTERS = [
+  ALL_FILTER,
+  {
+    key: 'balanceDue',
+    labelKey: 'statuses.balanceDue',
+    matchesRecord: request => request.hasBalanceDue,
+  },
+  ...STATUS_FILTERS,
+];
 
 const RequestRow = memo(function RequestRow({ request }) {
   const { t } = useTranslation();

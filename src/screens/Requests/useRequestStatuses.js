@@ -10,6 +10,7 @@ export function useRequestStatuses(request) {
   );
   return [
     request.status,
+    request.hasBalanceDue && 'balanceDue',
     isOverdue && 'overdue',
     request.isFullyReturned && 'returned',
     request.syncStatus,

@@ -1,31 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findItemByScannedText } from '#domain/stock.js';
 import { Button } from '../../components/Button.jsx';
 import { Notice } from '../../components/feedback/Notice.jsx';
 import { useAuthorization } from '../../hooks/useAuthorization.js';
 import { useCollection } from '../../services/api/documents.js';
+import { useSyncState } from '../../services/api/syncStatus.js';
 import { ScannerView } from './ScannerView.jsx';
 
-/** Looks a scanned code up in the cached items. `onItem(item)` must navigate to another route. */
-export function ItemScanner({ title, onItem }) {
+/** Calls `onItem(item)` with the cached item of a scanned code. `children` go above the manual entry. */
+export function ItemScanner({ title, onItem, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAllowed = useAuthorization();
   const { documents: items, isLoading } = useCollection('stockItems');
-  const [unknownCode, setUnknownCode] = useState(null);
+  const isInitialSyncComplete = useSyncState(
+    state => state.isInitialSyncComplete,
+  );
+  const hasAllItems = !isLoading && isInitialSyncComplete;
+  // The code is state, so one that is scanned while items load is resolved when they arrive.
+  const [code, setCode] = useState('');
+  const item = useMemo(() => findItemByScannedText(items, code), [items, code]);
+
+  const openItem = useEffectEvent(scannedItem => {
+    setCode('');
+    onItem(scannedItem);
+  });
+  useEffect(() => {
+    if (item) {
+      openItem(item);
+    }
+  }, [item]);
+  useEffect(
+    () => navigation.addListener('blur', () => setCode('')),
+    [navigation],
+  );
 
   function handleScan(scannedText) {
     // The camera reports a barcode on every frame, including during the transition after a match.
-    if (!navigation.isFocused() || isLoading) {
-      return;
-    }
-    const item = findItemByScannedText(items, scannedText);
-    setUnknownCode(item ? null : scannedText.trim());
-    if (item) {
-      onItem(item);
+    if (navigation.isFocused()) {
+      setCode(scannedText.trim());
     }
   }
 
@@ -35,11 +51,11 @@ export function ItemScanner({ title, onItem }) {
       submitLabel={t('scanner.find')}
       onScan={handleScan}
     >
-      {isLoading && <Notice tone="info" title={t('scanner.itemsLoading')} />}
-      {unknownCode !== null && (
+      {!hasAllItems && <Notice tone="info" title={t('scanner.itemsLoading')} />}
+      {hasAllItems && code !== '' && !item && (
         <Notice
           tone="warning"
-          title={t('scanner.unknownCode', { code: unknownCode })}
+          title={t('scanner.unknownCode', { code })}
           message={t('scanner.unknownCodeHint')}
         >
           {isAllowed('writeStock') && (
@@ -48,13 +64,12 @@ export function ItemScanner({ title, onItem }) {
               icon={PlusIcon}
               variant="surface"
               isCompact
-              onPress={() =>
-                navigation.replace('ItemForm', { barcode: unknownCode })
-              }
+              onPress={() => navigation.replace('ItemForm', { barcode: code })}
             />
           )}
         </Notice>
       )}
+      {children}
     </ScannerView>
   );
 }

@@ -10,17 +10,14 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scannedTextSchema } from '#domain/schemas/stock.js';
 import { AppText } from '../../components/AppText.jsx';
 import { Notice } from '../../components/feedback/Notice.jsx';
 import { PermissionNotice } from '../../components/feedback/PermissionNotice.jsx';
-import { TextField } from '../../components/form/TextField.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
 import { Column, Row } from '../../components/layout/Stack.jsx';
-import { LinkButton } from '../../components/LinkButton.jsx';
-import { useForm } from '../../hooks/useForm.js';
 import { useServices } from '../../hooks/useServices.js';
 import { createThemedStyles, RADII, SPACING } from '../../theme/index.js';
+import { ManualEntryField } from './ManualEntryField.jsx';
 import { useCameraStatus } from './useCameraStatus.js';
 
 /**
@@ -36,11 +33,6 @@ export function ScannerView({ title, submitLabel, onScan, children }) {
   const { BarcodeCamera } = useServices();
   const { status, isForeground, reportCameraError } = useCameraStatus();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const form = useForm({
-    initialValues: { text: '' },
-    schema: scannedTextSchema,
-    onSubmit: ({ text }) => onScan(text),
-  });
   const hasCamera = status === 'granted';
 
   return (
@@ -115,17 +107,11 @@ export function ScannerView({ title, submitLabel, onScan, children }) {
           <Notice tone="critical" title={t('scanner.failed')} />
         )}
         {children}
-        <TextField
-          form={form}
-          name="text"
-          label={t('scanner.manualEntry')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          enterKeyHint="go"
-          onSubmitEditing={() => form.submitForm()}
-          trailing={
-            <LinkButton label={submitLabel} onPress={form.submitForm} />
-          }
+        {/* The key clears the field for the next item. */}
+        <ManualEntryField
+          key={isFocused}
+          submitLabel={submitLabel}
+          onScan={onScan}
         />
       </Column>
     </KeyboardAvoidingView>

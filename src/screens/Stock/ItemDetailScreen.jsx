@@ -3,8 +3,10 @@ import ArrowUpDownIcon from 'lucide-react-native/icons/arrow-up-down';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import ScanIcon from 'lucide-react-native/icons/scan-barcode';
 import { useTranslation } from 'react-i18next';
+import { formatQuantity } from '#domain/numberFormat.js';
 import { Button } from '../../components/Button.jsx';
-import { ListCard } from '../../components/Card.jsx';
+import { Card, ListCard } from '../../components/Card.jsx';
+import { DetailRow } from '../../components/DetailRow.jsx';
 import { EmptySection } from '../../components/feedback/EmptyState.jsx';
 import { OperationNotices } from '../../components/feedback/OperationNotices.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
@@ -20,6 +22,8 @@ import {
   useMovements,
 } from '../../services/api/stockMovements.js';
 import { ArchiveItemButton } from './ArchiveItemButton.jsx';
+import { BalanceTrendCard } from './BalanceTrendCard.jsx';
+import { ItemCommitments } from './ItemCommitments.jsx';
 import { ItemSummary } from './ItemSummary.jsx';
 import { MovementRow } from './MovementRow.jsx';
 
@@ -82,7 +86,16 @@ function ItemDetail({ item }) {
           lockKey={getMovementLockKey(itemId)}
         />
         <ItemSummary item={item} />
+        {item.movementCount > 0 && <BalanceTrendCard item={item} />}
         <RecentMovements itemId={itemId} />
+        <ItemCommitments item={item} />
+        <Card>
+          <DetailRow
+            label={t('fields.reorderLevel')}
+            value={formatQuantity(item.reorderLevel, item.unit)}
+          />
+          <DetailRow label={t('fields.barcode')} value={item.barcode} />
+        </Card>
         {isAllowed('writeStock') && <ArchiveItemButton item={item} />}
       </ScreenContent>
       <ActionBar>

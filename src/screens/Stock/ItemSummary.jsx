@@ -1,26 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatDecimal, formatQuantity } from '#domain/numberFormat.js';
+import { isNegativeQuantity } from '#domain/quantity.js';
 import { AppText } from '../../components/AppText.jsx';
 import { Card, Divider } from '../../components/Card.jsx';
-import { DetailRow } from '../../components/DetailRow.jsx';
 import { Column, Row } from '../../components/layout/Stack.jsx';
+import { QuantityFigures } from '../../components/lines/QuantityFigures.jsx';
 import { RecordBadge } from '../../components/RecordBadge.jsx';
+import { useItemAvailability } from '../../services/api/commitments.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import { getItemStatus } from './itemStatus.js';
 
-function QuantityFigure({ label, qty, unit, color }) {
-  return (
-    <Column accessible aria-label={`${label} ${formatQuantity(qty, unit)}`}>
-      <AppText variant="caption" color="textTertiary">
-        {label}
-      </AppText>
-      <AppText variant="title" color={color} isNumeric>
-        {formatDecimal(qty)}
-        <AppText variant="label" color={color}>{` ${unit}`}</AppText>
-      </AppText>
-    </Column>
-  );
+function StockFigures({ item }) {
+  const { t } = useTranslation();
+  const getAvailability = useItemAvailability();
+  const availability = getAvailability(item);
+  const figures = [
+    { label: t('stock.available'), qty: item.availableQty, color: 'textLink' },
+  ];
+  if (availability) {
+    const { committedQty, freeQty } = availability;
+    figures.push(
+      { label: t('commitments.committed'), qty: committedQty },
+      {
+        label: t('commitments.free'),
+        qty: freeQty,
+        color: isNegativeQuantity(freeQty) ? 'criticalText' : undefined,
+      },
+    );
+  }
+  return <QuantityFigures figures={figures} unit={item.unit} variant="title" />;
 }
 
 export function ItemSummary({ item }) {
@@ -45,18 +53,7 @@ export function ItemSummary({ item }) {
         </Row>
       </Column>
       <Divider />
-      <QuantityFigure
-        label={t('stock.available')}
-        qty={item.availableQty}
-        unit={item.unit}
-        color="textLink"
-      />
-      <Divider />
-      <DetailRow
-        label={t('fields.reorderLevel')}
-        value={formatQuantity(item.reorderLevel, item.unit)}
-      />
-      <DetailRow label={t('fields.barcode')} value={item.barcode} />
+      <StockFigures item={item} />
     </Card>
   );
 }

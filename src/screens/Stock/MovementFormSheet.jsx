@@ -14,7 +14,6 @@ import {
   movementFormSchema,
 } from '#domain/schemas/stock.js';
 import { getBalanceChange, MOVEMENT_TYPES } from '#domain/stock.js';
-import { ListCard } from '../../components/Card.jsx';
 import { DetailRow } from '../../components/DetailRow.jsx';
 import { FormSheet } from '../../components/form/FormLayout.jsx';
 import { QuantityField } from '../../components/form/QuantityField.jsx';
@@ -23,11 +22,11 @@ import { SuggestedTextField } from '../../components/form/SuggestedTextField.jsx
 import { TextField } from '../../components/form/TextField.jsx';
 import { Column } from '../../components/layout/Stack.jsx';
 import { LinkButton } from '../../components/LinkButton.jsx';
-import { ListItem } from '../../components/ListItem.jsx';
 import { useOperationForm } from '../../hooks/useOperationForm.js';
 import { useCachedDocument } from '../../services/api/documents.js';
 import { usePostMovement } from '../../services/api/stockMovements.js';
 import { useIsOnline } from '../../services/api/syncStatus.js';
+import { ItemReference } from './ItemReference.jsx';
 import { ICONS_BY_MOVEMENT_TYPE } from './MovementRow.jsx';
 
 function applyDirection({ direction, ...movement }) {
@@ -98,14 +97,7 @@ export function MovementFormSheet({ route }) {
         type === 'out' && !isOnline && t('sync.needsConnection.stockOut')
       }
     >
-      <ListCard isInset>
-        <ListItem
-          title={item.description}
-          subtitle={item.code}
-          value={formatQuantity(item.availableQty, item.unit)}
-          valueCaption={t('stock.availableCaption')}
-        />
-      </ListCard>
+      <ItemReference item={item} />
       <SegmentedField
         form={form}
         name="type"

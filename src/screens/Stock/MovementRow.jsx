@@ -5,7 +5,6 @@ import SlidersIcon from 'lucide-react-native/icons/sliders-horizontal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatQuantity } from '#domain/numberFormat.js';
-import { isPositiveQuantity } from '#domain/quantity.js';
 import { getBalanceChange } from '#domain/stock.js';
 import { Avatar } from '../../components/Avatar.jsx';
 import { ListItem } from '../../components/ListItem.jsx';
@@ -13,6 +12,7 @@ import { useCalendar } from '../../hooks/useCalendar.js';
 import { useCachedDocument } from '../../services/api/documents.js';
 import { useUserName } from '../../services/api/users.js';
 import { joinDetails } from '../../utils/joinDetails.js';
+import { formatBalanceChange } from './formatBalanceChange.js';
 
 export const ICONS_BY_MOVEMENT_TYPE = {
   in: ArrowDownLeftIcon,
@@ -44,7 +44,6 @@ export const MovementRow = memo(function MovementRow({
     isItemShown ? movement.itemId : undefined,
   );
   const { type, reason, reference, unit, balanceAfter, syncStatus } = movement;
-  const balanceChange = getBalanceChange(movement);
   const linkedRoute = getLinkedRoute(movement, isItemShown);
   return (
     <ListItem
@@ -62,10 +61,7 @@ export const MovementRow = memo(function MovementRow({
         item?.code,
         reference ?? (movement.byUser && userName),
       )}
-      value={
-        (isPositiveQuantity(balanceChange) ? '+' : '') +
-        formatQuantity(balanceChange, unit)
-      }
+      value={formatBalanceChange(getBalanceChange(movement), unit)}
       valueCaption={
         balanceAfter &&
         t('stock.balanceLeft', { quantity: formatQuantity(balanceAfter, unit) })

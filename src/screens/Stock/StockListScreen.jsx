@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowUpDownIcon from 'lucide-react-native/icons/arrow-up-down';
+import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
 import PackageIcon from 'lucide-react-native/icons/package';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import ScanIcon from 'lucide-react-native/icons/scan-barcode';
@@ -10,6 +11,7 @@ import { isOutOfStock } from '#domain/stock.js';
 import { FilterChips } from '../../components/FilterChips.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
 import { TabHeader } from '../../components/layout/ScreenHeader.jsx';
+import { Row } from '../../components/layout/Stack.jsx';
 import { LinkButton } from '../../components/LinkButton.jsx';
 import { ListItem } from '../../components/ListItem.jsx';
 import { RecordList } from '../../components/RecordList.jsx';
@@ -89,11 +91,21 @@ export function StockListScreen({ navigation }) {
       <TabHeader
         title={t('tabs.Stock')}
         action={
-          <LinkButton
-            label={t('stock.movements')}
-            icon={ArrowUpDownIcon}
-            onPress={() => navigation.navigate('MovementList', {})}
-          />
+          <Row gap="lg">
+            {isAllowed('writeStock') && (
+              <LinkButton
+                label={t('stockCount.start')}
+                aria-label={t('stockCount.title')}
+                icon={ClipboardCheckIcon}
+                onPress={() => navigation.navigate('StockCount')}
+              />
+            )}
+            <LinkButton
+              label={t('stock.movements')}
+              icon={ArrowUpDownIcon}
+              onPress={() => navigation.navigate('MovementList', {})}
+            />
+          </Row>
         }
       >
         <SearchField search={search} placeholder={t('stock.search')}>

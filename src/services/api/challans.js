@@ -60,3 +60,7 @@ export function useDispatchChallan() {
 export function useConfirmDelivery() {
   return useChallanOperation('confirmDelivery');
 }
+
+export function useRecordReturn() {
+  return useChallanOperation('recordReturn');
+}

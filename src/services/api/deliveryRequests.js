@@ -69,6 +69,10 @@ export function useRejectRequest() {
   return useRequestOperation('rejectRequest');
 }
 
+export function useCreateBackorderRequest() {
+  return useRequestOperation('createBackorderRequest');
+}
+
 export function useScheduleRequest() {
   return useRequestOperation('scheduleRequest', ({ slotStart, vehicle }) => ({
     status: 'scheduled',
