@@ -55,12 +55,6 @@ export default {
       overallResult: 'Overall result',
       pass: 'Pass',
       fail: 'Fail',
-      checks: {
-        shade: 'Shade',
-        width: 'Width',
-        bonding_strength: 'Bonding strength',
-        shrinkage: 'Shrinkage',
-      },
       inspectedItems: 'Inspected items',
       photos: 'Inspection photos',
       photoCaption: 'Photo {{number}} of {{total}}',

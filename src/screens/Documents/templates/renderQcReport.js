@@ -1,6 +1,7 @@
 import { formatInstantInZone } from '#domain/time.js';
 import { i18n } from '../../../i18n/index.js';
 import { getCountryName } from '../../../utils/countryNames.js';
+import { formatQcReading } from '../../../utils/formatQcReading.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
 import { html } from './html.js';
 import {
@@ -39,8 +40,8 @@ function renderChecks({ checks, result }) {
   const rows = checks.map(
     ({ name, value, pass }) =>
       html`<tr>
-        <td>${t(`documents.qc.checks.${name}`)}</td>
-        <td>${value}</td>
+        <td>${t(`qc.checks.${name}.label`)}</td>
+        <td>${formatQcReading({ name, value })}</td>
         ${renderResultCell(pass)}
       </tr>`,
   );
