@@ -13,21 +13,26 @@ async function limitCachedCards(cardCount) {
   await storage.setItem(shardKey, JSON.stringify(cards));
 }
 
+async function waitForDashboard({ page, waitForText }) {
+  await waitForText('Needs attention');
+  await page.getByLabel('Loading').last().waitFor({ state: 'detached' });
+}
+
 export default [
   ...['manager', 'sales', 'warehouse'].map(login => ({
     name: `dashboard-${login}`,
     login,
-    showScreen: phone => phone.waitForText('Needs attention'),
+    showScreen: waitForDashboard,
   })),
   ...[1, 2, 3, 4, 5].map(cardCount => ({
     name: `dashboard-cards-${cardCount}`,
     login: 'manager',
     async showScreen(phone) {
-      await phone.waitForText('Needs attention');
+      await waitForDashboard(phone);
       await phone.setDeviceState({ isOffline: true });
       await phone.page.evaluate(limitCachedCards, cardCount);
       await phone.page.reload();
-      await phone.waitForText('Needs attention');
+      await waitForDashboard(phone);
     },
   })),
   {

@@ -54,8 +54,15 @@ async function restartWithDraft(phone) {
 }
 
 export default [
-  createScene('export-list', 'manager'),
-  { ...createScene('export-list-empty', 'sales'), isEmptyCompany: true },
+  createScene('export-list', 'manager', null, phone =>
+    phone.waitForText('Hawassa Suiting'),
+  ),
+  {
+    ...createScene('export-list-empty', 'sales', null, phone =>
+      phone.waitForText('No exports yet'),
+    ),
+    isEmptyCompany: true,
+  },
   createScene('export-form-errors', 'sales', null, async phone => {
     await phone.pressButton('New export');
     await phone.pressButton('Save export');
@@ -83,6 +90,13 @@ export default [
     await phone.pressButton('Record QC');
     await phone.pressButton('Take photo');
     await phone.getByRole('button', 'Open settings').scrollIntoViewIfNeeded();
+  }),
+  createScene('qc-upload-failed', 'warehouse', UNINSPECTED, async phone => {
+    await phone.setDeviceState({ photoUri: 'data:text/plain,invoice' });
+    await phone.pressButton('Record QC');
+    await phone.pressButton('From gallery');
+    await phone.waitForText('Failed');
+    await phone.page.getByText('Items to inspect').scrollIntoViewIfNeeded();
   }),
   createScene('qc-saved-offline', 'warehouse', UNINSPECTED, async phone => {
     await fillQcForm(phone);

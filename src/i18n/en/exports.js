@@ -12,7 +12,7 @@ export default {
     shipsOn: 'Ships {{date}}',
     shippedOn: 'Left {{date}}',
     awaitingReview: 'Pass recorded, waiting for approval',
-    shortfall: 'Only {{quantity}} in stock',
+    shortfall: 'Short by {{quantity}}',
     editVoidsQc:
       'Changing the items or their quantities means a new QC inspection.',
     save: 'Save export',

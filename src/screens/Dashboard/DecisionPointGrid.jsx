@@ -108,17 +108,19 @@ function SecondaryCard({ card, style }) {
 /** The first card is large, the next two stand beside it, and the rest wrap below in pairs. */
 export function DecisionPointGrid({ cards: [primaryCard, ...otherCards] }) {
   const styles = useStyles();
+  // One card alone would be stretched to the first card's height, so it goes below.
+  const sideCardCount = otherCards.length >= 2 ? 2 : 0;
   return (
     <Row align="stretch" isWrapping>
       <PrimaryCard card={primaryCard} />
-      {otherCards.length > 0 && (
+      {sideCardCount > 0 && (
         <Column gap="sm" style={styles.narrowColumn}>
-          {otherCards.slice(0, 2).map(card => (
+          {otherCards.slice(0, sideCardCount).map(card => (
             <SecondaryCard key={card.id} card={card} />
           ))}
         </Column>
       )}
-      {otherCards.slice(2).map((card, index) => (
+      {otherCards.slice(sideCardCount).map((card, index) => (
         <SecondaryCard
           key={card.id}
           card={card}
@@ -143,7 +145,6 @@ const useStyles = createThemedStyles(colors => ({
   secondaryCard: {
     flexGrow: 1,
     minHeight: 88,
-    justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

@@ -3,7 +3,7 @@ import PencilIcon from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { getExportStage, isExportTransitionAllowed } from '#domain/exports.js';
 import { formatQuantity } from '#domain/numberFormat.js';
-import { compareQuantities } from '#domain/quantity.js';
+import { compareQuantities, subtractQuantities } from '#domain/quantity.js';
 import { ListCard } from '../../components/Card.jsx';
 import { DetailRow } from '../../components/DetailRow.jsx';
 import { OperationNotices } from '../../components/feedback/OperationNotices.jsx';
@@ -21,6 +21,7 @@ import { useCalendar } from '../../hooks/useCalendar.js';
 import { usePartnerName } from '../../services/api/partners.js';
 import { getQcLockKey } from '../../services/api/qcRecords.js';
 import { getCountryName } from '../../utils/countryNames.js';
+import { SharePackingListButton } from '../Documents/ExportDocumentButtons.jsx';
 import { QcRecordSection } from '../Qc/QcRecordSection.jsx';
 import { ArchiveExportButton } from './ArchiveExportButton.jsx';
 import { ExportActions } from './ExportActions.jsx';
@@ -54,7 +55,9 @@ function ExportLines({ exportOrder }) {
 
   function describeShortfall({ qty, availableQty, unit }) {
     return isOpen && availableQty && compareQuantities(qty, availableQty) > 0
-      ? t('exports.shortfall', { quantity: formatQuantity(availableQty, unit) })
+      ? t('exports.shortfall', {
+          quantity: formatQuantity(subtractQuantities(qty, availableQty), unit),
+        })
       : null;
   }
 
@@ -73,6 +76,9 @@ function ExportLines({ exportOrder }) {
           />
         ))}
       </ListCard>
+      {!exportOrder.isArchived && (
+        <SharePackingListButton exportOrder={exportOrder} variant="surface" />
+      )}
     </TitledSection>
   );
 }

@@ -12,7 +12,7 @@ import { joinDetails } from '../../utils/joinDetails.js';
 import { useExportStatuses } from './useExportStatuses.js';
 
 /** Returns the destination and date of an export: `Sri Lanka · Ships 19 Jan`. */
-export function useShipmentText({ destination, shipDate, shippedAt }) {
+function useShipmentText({ destination, shipDate, shippedAt }) {
   const { t } = useTranslation();
   const { timeZone, formatCalendarDate } = useCalendar();
   const date = shippedAt ? getDateInZone(shippedAt, timeZone) : shipDate;

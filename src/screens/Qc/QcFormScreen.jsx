@@ -7,6 +7,7 @@ import { Notice } from '../../components/feedback/Notice.jsx';
 import { FormScreen } from '../../components/form/FormLayout.jsx';
 import { DocumentLoader } from '../../components/layout/DocumentLoader.jsx';
 import { ScreenHeader } from '../../components/layout/ScreenHeader.jsx';
+import { Column } from '../../components/layout/Stack.jsx';
 import { LineRow } from '../../components/lines/LineRow.jsx';
 import { PhotoGrid } from '../../components/photos/PhotoGrid.jsx';
 import { PhotoSourceButtons } from '../../components/photos/PhotoSourceButtons.jsx';
@@ -24,6 +25,7 @@ function CheckSection({ form, lines }) {
   const { getDocument: getItem } = useCollection('stockItems');
   const { checks } = form.values;
   const widths = lines.flatMap(line => getItem(line.itemId)?.widthCm ?? []);
+  const nominalWidths = [...new Set(widths)].join(' / ');
   return (
     <TitledSection
       title={t('qc.checksTitle')}
@@ -32,14 +34,16 @@ function CheckSection({ form, lines }) {
         maxCount: checks.length,
       })}
     >
-      {checks.map((check, checkIndex) => (
-        <QcCheckField
-          key={check.name}
-          form={form}
-          checkIndex={checkIndex}
-          nominalWidths={[...new Set(widths)].join(', ')}
-        />
-      ))}
+      <Column gap="lg">
+        {checks.map((check, checkIndex) => (
+          <QcCheckField
+            key={check.name}
+            form={form}
+            checkIndex={checkIndex}
+            nominalWidths={nominalWidths}
+          />
+        ))}
+      </Column>
     </TitledSection>
   );
 }

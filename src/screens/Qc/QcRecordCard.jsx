@@ -16,6 +16,7 @@ import { useCalendar } from '../../hooks/useCalendar.js';
 import { useUserName } from '../../services/api/users.js';
 import { SPACING } from '../../theme/index.js';
 import { joinDetails } from '../../utils/joinDetails.js';
+import { ShareQcReportButton } from '../Documents/ExportDocumentButtons.jsx';
 import { QcRecordPhotos } from './QcRecordPhotos.jsx';
 import { APPEARANCE_BY_RESULT } from './resultAppearance.js';
 
@@ -104,6 +105,11 @@ export function QcRecordCard({ qcRecord, exportOrder, isNewest }) {
           </Column>
           {qcRecord.reviewedAt && <ReviewNotice qcRecord={qcRecord} />}
           <QcRecordPhotos qcRecord={qcRecord} />
+          <ShareQcReportButton
+            exportOrder={exportOrder}
+            qcRecord={qcRecord}
+            isCompact
+          />
         </Column>
       )}
     </ListCard>

@@ -23,7 +23,7 @@ function ReminderRow({ exportId, routeName, title, icon }) {
       isCard
       hasChevron
       title={title}
-      subtitle={joinDetails(customerName, exportOrder.number)}
+      subtitle={joinDetails(exportOrder.number, customerName)}
       leading={<Avatar icon={icon} tone="warning" />}
       onPress={() => navigation.navigate(routeName, { exportId })}
     />
