@@ -12,6 +12,7 @@ import { useCalendar, useCurrentMinute } from '../../hooks/useCalendar.js';
 import { useCollection } from '../../services/api/documents.js';
 import { useCurrentUser } from '../../services/api/session.js';
 import { UnfinishedQc } from '../Qc/UnfinishedQc.jsx';
+import { TodayVisits } from '../Visits/TodayVisits.jsx';
 import { getOrderedCards } from './decisionPointCards.js';
 import { DecisionPointGrid } from './DecisionPointGrid.jsx';
 import { RoleShortcuts } from './RoleShortcuts.jsx';
@@ -95,7 +96,7 @@ export function DecisionPointsScreen({ navigation }) {
             navigation.navigate('Logistics', { segment: 'requests' })
           }
         />
-        <TodayDeliveries />
+        {role === 'sales' ? <TodayVisits /> : <TodayDeliveries />}
         <RoleShortcuts role={role} />
       </ScreenContent>
     </>

@@ -21,7 +21,7 @@ const FILTERS = [
 ];
 
 function renderExport({ item }) {
-  return <ExportRow exportOrder={item} isCard />;
+  return <ExportRow exportOrder={item} />;
 }
 
 export function ExportList(segmentProps) {

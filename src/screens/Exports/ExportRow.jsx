@@ -12,7 +12,7 @@ import { joinDetails } from '../../utils/joinDetails.js';
 import { useExportStatuses } from './useExportStatuses.js';
 
 /** Returns the destination and date of an export: `Sri Lanka · Ships 19 Jan`. */
-function useShipmentText({ destination, shipDate, shippedAt }) {
+export function useShipmentText({ destination, shipDate, shippedAt }) {
   const { t } = useTranslation();
   const { timeZone, formatCalendarDate } = useCalendar();
   const date = shippedAt ? getDateInZone(shippedAt, timeZone) : shipDate;
@@ -24,12 +24,12 @@ function useShipmentText({ destination, shipDate, shippedAt }) {
   );
 }
 
-export const ExportRow = memo(function ExportRow({ exportOrder, isCard }) {
+export const ExportRow = memo(function ExportRow({ exportOrder }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <ListItem
-      isCard={isCard}
+      isCard
       title={usePartnerName(exportOrder.customerId)}
       subtitle={joinDetails(exportOrder.number, useShipmentText(exportOrder))}
       status={useExportStatuses(exportOrder).at(-1)}

@@ -15,6 +15,7 @@ import { ListItem } from '../../components/ListItem.jsx';
 import { useCalendar } from '../../hooks/useCalendar.js';
 import { useUserName } from '../../services/api/users.js';
 import { SPACING } from '../../theme/index.js';
+import { formatQcReading } from '../../utils/formatQcReading.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import { ShareQcReportButton } from '../Documents/ExportDocumentButtons.jsx';
 import { QcRecordPhotos } from './QcRecordPhotos.jsx';
@@ -22,16 +23,14 @@ import { APPEARANCE_BY_RESULT } from './resultAppearance.js';
 
 function CheckRow({ check }) {
   const { t } = useTranslation();
-  const { name, value } = check;
   const result = getQcResult([check]);
-  // A reading is free text, which may already end in a unit or a remark.
-  const reading = /\d$/.test(value)
-    ? t(`qc.checks.${name}.reading`, { value })
-    : value;
   return (
     <Row gap="md">
       <Column isFlexible>
-        <DetailRow label={t(`qc.checks.${name}.label`)} value={reading ?? ''} />
+        <DetailRow
+          label={t(`qc.checks.${check.name}.label`)}
+          value={formatQcReading(check) ?? ''}
+        />
       </Column>
       <Row justify="flex-end" style={styles.result}>
         <Badge
