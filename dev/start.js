@@ -1,9 +1,15 @@
 import { parseArgs } from 'node:util';
 import { createAdminServices } from '../functions/src/platform/adminServices.js';
-import { getPreviewPort, PROJECT_ID } from './emulatorSettings.js';
+import { getFunctionUrl } from '../src/services/firebase/functionUrl.js';
+import {
+  getClientSettings,
+  getPreviewPort,
+  PROJECT_ID,
+} from './emulatorSettings.js';
 import { assertPortAvailable } from './prerequisites.js';
 import { runScheduledJobs } from './runScheduledJobs.js';
 import { runScript } from './runScript.js';
+import { seedApiKey, TEST_API_KEY } from './seed/seedApiKey.js';
 import { seedDemoCompany } from './seed/seedDemoCompany.js';
 import { seedUsers } from './seed/seedUsers.js';
 import { startEmulators } from './startEmulators.js';
@@ -17,6 +23,8 @@ function printInstructions(previewUrl) {
   for (const { role, email } of Object.values(TEST_LOGINS)) {
     console.log(`  ${role.padEnd(10)} ${email}`);
   }
+  console.log(`\nERP link (test key: ${TEST_API_KEY})`);
+  console.log(`  ${getFunctionUrl(getClientSettings(), 'handleErpRequest')}`);
   console.log(`\nBuckram is running at ${previewUrl} (Ctrl-C stops it)`);
 }
 
@@ -32,6 +40,7 @@ runScript(async ({ addCleanup, interruption }) => {
 
   console.log(options.empty ? 'Seeding users…' : 'Seeding the demo company…');
   const users = await seedUsers(adminServices);
+  await seedApiKey(adminServices);
   if (!options.empty) {
     await seedDemoCompany(adminServices, users);
   }

@@ -1,4 +1,5 @@
 // The deployed functions. Installed phones and the company ERP depend on these names.
+import { defineInt } from 'firebase-functions/params';
 import * as operations from './src/callableOperations.js';
 import { handleMediaRequest as mediaHandler } from './src/media/handleMediaRequest.js';
 import {
@@ -63,6 +64,26 @@ export const handleMediaRequest = createHttpFunction(mediaHandler, {
   cors: true,
   memory: '512MiB',
 });
+
+const feedDelaySeconds = defineInt('ERP_FEED_DELAY_SECONDS', {
+  default: 300,
+  description:
+    'The age at which a change enters the ERP feed. It must exceed the longest transaction.',
+});
+
+export const handleErpRequest = createHttpFunction(
+  async (context, request, response) => {
+    // Every function loads this module, so the CSV and encoding libraries are imported on first
+    // use to keep them out of the callables' cold starts.
+    const erp = await import('./src/erp/handleErpRequest.js');
+    await erp.handleErpRequest(
+      { ...context, feedDelaySeconds: feedDelaySeconds.value() },
+      request,
+      response,
+    );
+  },
+  { memory: '512MiB', timeoutSeconds: 120 },
+);
 
 // Scheduled
 export const recountDecisionPoints = createScheduledFunction(

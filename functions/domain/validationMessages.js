@@ -44,4 +44,22 @@ export const VALIDATION_MESSAGES = {
   photoRequired: 'Add a photo.',
   tooManyPhotos: 'Use at most {{maxCount}} photos.',
   checksIncomplete: 'Mark each of the four checks as Pass or Fail.',
+
+  // Issues of imported rows.
+  ambiguousSeparator:
+    '"{{text}}" can mean {{groupedValue}} or {{decimalValue}}. Write it without ambiguity, or state the decimal separator of the file.',
+  scientificNotation:
+    'A spreadsheet has shortened this value to "{{text}}". Format the column as text and enter it again.',
+  tooManyCells:
+    'The row has {{cellCount}} cells and the header has {{columnCount}}. Put quotes around a value that contains the delimiter.',
+  conflictingRow: 'Row {{rowNumber}} gives the same record another value.',
+  unknownCountry:
+    '"{{country}}" does not name one country. Use its ISO code, such as BD.',
+  unknownItemCode: 'No item has the code "{{itemCode}}".',
+  invalidOwner: '{{email}} is not an active sales user or manager.',
+  partnerDeleted: 'The partner "{{name}}" was deleted in the app.',
+  externalIdReused:
+    'Movement "{{externalId}}" was already posted with {{changedField}} "{{postedValue}}". Post a correction under a new externalId.',
+  phoneSkipped:
+    '"{{phone}}" is not a valid phone number for {{country}}, so it was left out.',
 };

@@ -153,22 +153,31 @@ class DocumentTransaction {
   }
 }
 
-/** Runs `executeTransaction(transaction)` atomically and returns `{ result, writes }`. */
+/**
+ * Runs `executeTransaction(transaction)` atomically and returns `{ result, writes }`.
+ * With `isReadOnly`, it reads one snapshot without locks, and its writes are discarded.
+ */
 export async function runDocumentTransaction(
   { database, now },
   executeTransaction,
+  { isReadOnly = false } = {},
 ) {
   try {
-    return await database.runTransaction(async firestoreTransaction => {
-      const transaction = new DocumentTransaction(
-        database,
-        firestoreTransaction,
-        now,
-      );
-      const result = await executeTransaction(transaction);
-      transaction.flushWrites();
-      return { result, writes: transaction.getWrites() };
-    });
+    return await database.runTransaction(
+      async firestoreTransaction => {
+        const transaction = new DocumentTransaction(
+          database,
+          firestoreTransaction,
+          now,
+        );
+        const result = await executeTransaction(transaction);
+        if (!isReadOnly) {
+          transaction.flushWrites();
+        }
+        return { result, writes: transaction.getWrites() };
+      },
+      { readOnly: isReadOnly },
+    );
   } catch (error) {
     // Clients treat `aborted` as a version conflict, so contention must not surface as that code.
     if (TRANSIENT_GRPC_CODES.includes(error.code)) {

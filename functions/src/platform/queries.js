@@ -1,4 +1,5 @@
 import { getWhereArguments } from '../../domain/conditions.js';
+import { decodeSnapshot } from '../../domain/documentFields.js';
 import { DEFAULT_TIME_ZONE } from '../../domain/time.js';
 
 export function buildQuery(database, collection, conditions) {
@@ -6,6 +7,11 @@ export function buildQuery(database, collection, conditions) {
     (query, condition) => query.where(...getWhereArguments(condition)),
     database.collection(collection),
   );
+}
+
+export async function fetchDocuments(database, collection) {
+  const { docs } = await database.collection(collection).get();
+  return docs.map(decodeSnapshot);
 }
 
 export async function fetchTimeZone(database) {

@@ -1,6 +1,6 @@
-import { createCondition } from '../../domain/conditions.js';
 import { createPreconditionError } from '../../domain/OperationError.js';
 import { setRoleSchema } from '../../domain/schemas/users.js';
+import { assertNotLastAdmin } from './userQueries.js';
 
 async function fetchAccount(auth, email) {
   const {
@@ -15,33 +15,20 @@ async function fetchAccount(auth, email) {
   return account;
 }
 
-async function assertOtherAdminExists(transaction, user) {
-  const admins = await transaction.queryDocuments('users', [
-    createCondition('role', '==', 'admin'),
-    createCondition('active', '==', true),
-  ]);
-  if (admins.every(admin => admin.id === user.id)) {
-    throw createPreconditionError(
-      'last_admin',
-      `User "${user.email}" is the last active admin.`,
-    );
-  }
-}
-
 export const setRole = {
   name: 'setRole',
   action: 'administerSystem',
   schema: setRoleSchema,
 
-  async execute({ transaction, auth }, { email, role }) {
+  async execute({ transaction, auth }, { email, role, name }) {
     const account = await fetchAccount(auth, email);
     const user = await transaction.getDocument('users', account.uid);
-    if (user?.active && user.role === 'admin' && role !== 'admin') {
-      await assertOtherAdminExists(transaction, user);
+    if (user && role !== 'admin') {
+      await assertNotLastAdmin(transaction, user);
     }
     transaction.writeDocument('users', account.uid, {
       email,
-      name: account.displayName ?? user?.name ?? email,
+      name: name ?? user?.name ?? account.displayName ?? email,
       role,
       active: user?.active ?? true,
       accessVersion: user?.accessVersion ?? 1,
