@@ -1,3 +1,7 @@
+import { seedContacts } from './seedContacts.js';
+import { seedMarket } from './seedMarket.js';
+import { seedVisits } from './seedVisits.js';
+
 // [type, name, country, paymentTerms, owner]
 const PARTNERS = [
   ['customer', 'Delta Garments', 'BD', 'Net 45 days', 'sales'],
@@ -16,7 +20,7 @@ const PARTNERS = [
   ['supplier', 'Tongi Paper Tubes', 'BD', 'Cash', 'sales'],
 ];
 
-/** Returns `{ id, owner }` for each partner name. */
+/** Seeds the field-sales records, and returns `{ id, owner }` for each partner name. */
 export async function seedPartners(seeder) {
   const entries = PARTNERS.map(
     async ([type, name, country, paymentTerms, ownerKey]) => {
@@ -31,5 +35,11 @@ export async function seedPartners(seeder) {
       return [name, { id, owner }];
     },
   );
-  return Object.fromEntries(await Promise.all(entries));
+  const partnersByName = Object.fromEntries(await Promise.all(entries));
+  await Promise.all([
+    seedContacts(seeder, partnersByName),
+    seedMarket(seeder, partnersByName),
+    seedVisits(seeder, partnersByName),
+  ]);
+  return partnersByName;
 }

@@ -9,4 +9,4 @@ export const location = {
       : { status: 'granted', ...CURRENT_POSITION },
 };
 
-export const LocationMap = null;
+export { SchematicMap as LocationMap } from './SchematicMap.jsx';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import UsersIcon from 'lucide-react-native/icons/users';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
@@ -10,14 +10,15 @@ import { ListItem } from '../../components/ListItem.jsx';
 import { RecordList } from '../../components/RecordList.jsx';
 import { SearchField } from '../../components/SearchField.jsx';
 import { useSearch } from '../../hooks/useSearch.js';
+import { useCollection } from '../../services/api/documents.js';
 import { usePartners } from '../../services/api/partners.js';
 import { getCountryName } from '../../utils/countryNames.js';
-import { createSearchIndex } from '../../utils/createSearchIndex.js';
 import { joinDetails } from '../../utils/joinDetails.js';
+import { formatPhoneNumber } from './contactAddresses.js';
+import { createPartnerSearch, findMatchingContact } from './partnerSearch.js';
 
-const searchPartners = createSearchIndex(partner => partner.name);
-
-const PartnerRow = memo(function PartnerRow({ partner }) {
+const PartnerRow = memo(function PartnerRow({ partner, matchingContact }) {
+  const navigation = useNavigation();
   return (
     <ListItem
       isCard
@@ -28,28 +29,51 @@ const PartnerRow = memo(function PartnerRow({ partner }) {
         />
       }
       title={partner.name}
-      subtitle={joinDetails(
-        getCountryName(partner.country),
-        partner.paymentTerms,
-      )}
+      subtitle={
+        matchingContact
+          ? joinDetails(
+              matchingContact.name,
+              formatPhoneNumber(matchingContact.phone),
+            )
+          : joinDetails(getCountryName(partner.country), partner.paymentTerms)
+      }
       status={partner.syncStatus}
+      hasChevron={!partner.syncStatus}
+      onPress={() =>
+        navigation.navigate('PartnerDetail', { partnerId: partner.id })
+      }
     />
   );
 });
-
-function renderPartner({ item }) {
-  return <PartnerRow partner={item} />;
-}
 
 export function PartnerList({ title, segment: type, segmentedControl }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { partners, isLoading } = usePartners(type);
+  const { documents: contacts } = useCollection('contacts');
+  const searchPartners = useMemo(
+    () => createPartnerSearch(contacts),
+    [contacts],
+  );
   const search = useSearch(partners, searchPartners);
   const addAction = {
     label: t(`partners.add.${type}`),
     onPress: () => navigation.navigate('PartnerForm', { type }),
   };
+
+  function renderPartner({ item: partner }) {
+    return (
+      <PartnerRow
+        partner={partner}
+        matchingContact={findMatchingContact(
+          contacts,
+          partner.id,
+          search.query,
+        )}
+      />
+    );
+  }
+
   return (
     <>
       <TabHeader title={title}>
