@@ -8,6 +8,7 @@ import {
   createRequestEdit,
   createSubmission,
   expireRequest,
+  holdNextRequest,
   openQueue,
   REFUSAL,
   SERVER_ERROR,
@@ -76,6 +77,18 @@ describe('a refusal', () => {
     const dependency = store.findRefusedDependency(store.getOperation('edit'));
 
     expect(dependency.id).toBe('partner');
+  });
+
+  test('ends the wait of a form whose change depends on it', async () => {
+    const phone = await openQueue();
+    await phone.enqueueAll(PARTNER);
+    const answerRequest = holdNextRequest(phone.sendOperation);
+    await phone.replayQueue();
+    const outcome = phone.queue.enqueueOperation(CONTACT);
+
+    await answerRequest(REFUSAL);
+
+    expect(await outcome).toEqual({ status: 'queued' });
   });
 
   test('releases its dependents when Retry succeeds', async () => {

@@ -160,6 +160,9 @@ export class OperationQueue {
         id,
         await recordRefusal(this.#store, id, error, { isInputHeld }),
       );
+      // Its dependents can no longer be sent, so their callers stop waiting.
+      const dependents = this.#store.getDependents(id);
+      await this.#expireWaiters(dependents.map(dependent => dependent.id));
     });
   }
 
