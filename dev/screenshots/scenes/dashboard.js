@@ -24,7 +24,7 @@ export default [
     login,
     showScreen: waitForDashboard,
   })),
-  ...[1, 2, 3, 4, 5].map(cardCount => ({
+  ...[0, 1, 2, 3, 4, 5].map(cardCount => ({
     name: `dashboard-cards-${cardCount}`,
     login: 'manager',
     async showScreen(phone) {

@@ -22,6 +22,10 @@ const DeliveryRow = memo(function DeliveryRow({ request }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatTime } = useCalendar();
+  // A balance concerns a later delivery, and would hide the progress of this one.
+  const deliveryStatus = useRequestStatuses(request).findLast(
+    status => status !== 'balanceDue',
+  );
   return (
     <ListItem
       title={usePartnerName(request.customerId)}
@@ -33,7 +37,7 @@ const DeliveryRow = memo(function DeliveryRow({ request }) {
           </AppText>
         </View>
       }
-      trailing={<RecordBadge status={useRequestStatuses(request).at(-1)} />}
+      trailing={<RecordBadge status={deliveryStatus} />}
       onPress={() =>
         navigation.navigate('RequestDetail', { requestId: request.id })
       }
