@@ -183,6 +183,7 @@ export default [
     login: 'warehouse',
     async showScreen(phone) {
       await openReturnForm(phone);
+      await phone.pressButton('Wrong shade');
       await phone.pressButton(/WV-3140-112-WH/);
       await phone.fillField('Quantity of WV-3140-112-WH', '650');
       await phone.pressButton('Return to stock');

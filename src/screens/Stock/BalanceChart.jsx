@@ -24,6 +24,21 @@ function ChartLabel({ y, color = 'textTertiary', ...textProps }) {
   );
 }
 
+/** A label that stays legible where the balance line crosses it. */
+function OutlinedChartLabel(labelProps) {
+  return (
+    <>
+      <ChartLabel
+        {...labelProps}
+        stroke={useColors().surface}
+        strokeWidth={4}
+        strokeLinejoin="round"
+      />
+      <ChartLabel {...labelProps} />
+    </>
+  );
+}
+
 /** A step line of the daily `points` from getBalanceTrend, with the item's reorder level. */
 export function BalanceChart({ points, item }) {
   const { t } = useTranslation();
@@ -96,13 +111,13 @@ export function BalanceChart({ points, item }) {
                 {formatDecimal(item.reorderLevel)}
               </ChartLabel>
             )}
-            <ChartLabel
+            <OutlinedChartLabel
               x={left + LABEL_GAP}
               y={reorderLine.captionY}
               color="warningText"
             >
               {t('fields.reorderLevel')}
-            </ChartLabel>
+            </OutlinedChartLabel>
           </>
         )}
         <Circle

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { isNegativeQuantity } from '#domain/quantity.js';
 import { AppText } from '../../components/AppText.jsx';
 import { Card, Divider } from '../../components/Card.jsx';
@@ -10,8 +10,12 @@ import { useItemAvailability } from '../../services/api/commitments.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import { getItemStatus } from './itemStatus.js';
 
+// Below this width, three five-digit quantities do not fit on one row at the title size.
+const MIN_TITLE_WINDOW_WIDTH = 390;
+
 function StockFigures({ item }) {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_TITLE_WINDOW_WIDTH;
   const getAvailability = useItemAvailability();
   const availability = getAvailability(item);
   const figures = [
@@ -28,7 +32,13 @@ function StockFigures({ item }) {
       },
     );
   }
-  return <QuantityFigures figures={figures} unit={item.unit} variant="title" />;
+  return (
+    <QuantityFigures
+      figures={figures}
+      unit={item.unit}
+      variant={isNarrow ? 'heading' : 'title'}
+    />
+  );
 }
 
 export function ItemSummary({ item }) {
