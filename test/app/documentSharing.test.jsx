@@ -1,4 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
 import { setUpBackend } from '../support/backend.js';
 import {
   createDispatchedChallan,
@@ -7,27 +6,18 @@ import {
 } from '../support/fixtures.js';
 import { launchAppAs } from '../support/renderApp.jsx';
 import { expectText, pressButton, selectTab } from '../support/userActions.js';
+import { waitForSharedDocument } from '../support/waitForSharedDocument.js';
 
 setUpBackend();
-
-async function openOrder(user, segment) {
-  const phone = await launchAppAs(user);
-  await selectTab('Logistics');
-  await selectTab(segment);
-  await pressButton(/Delta Garments/);
-  return phone;
-}
 
 async function openChallan(createChallan) {
   const { warehouse, request } = await createRequestScenario('scheduled');
   await createChallan(warehouse, request);
-  return openOrder(warehouse, 'Challans');
-}
-
-async function waitForSharedDocument(phone) {
-  const { sharePdf } = phone.services.documentSharing;
-  await waitFor(() => expect(sharePdf).toHaveBeenCalledTimes(1));
-  return sharePdf.mock.calls[0][0];
+  const phone = await launchAppAs(warehouse);
+  await selectTab('Logistics');
+  await selectTab('Challans');
+  await pressButton(/Delta Garments/);
+  return phone;
 }
 
 test('shares a dispatched challan under its number', async () => {
