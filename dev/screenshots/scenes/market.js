@@ -12,7 +12,7 @@ function createMarketScene(name, showScreen) {
 }
 
 export default [
-  createMarketScene('market-list'),
+  createMarketScene('market-list', phone => phone.waitForText('BDT 47.50')),
   { ...createMarketScene('market-list-empty'), isEmptyCompany: true },
   createMarketScene('market-list-pending', async phone => {
     await phone.setDeviceState({ isOffline: true });
@@ -20,6 +20,7 @@ export default [
     await phone.fillField('Name', 'Bellamy Row');
     await phone.fillField('Price per metre', '999999.9999');
     await phone.pressButton('Save');
+    await phone.waitForText('BDT 999,999.9999');
   }),
   createMarketScene('market-form-invalid', async phone => {
     await phone.pressButton('Add brand or competitor');

@@ -1,9 +1,11 @@
 const LONG_NAME =
   'Bangladesh International Composite Knit and Woven Mills Ltd.';
 
-async function openPartner(phone, namePattern = /Delta Garments Bangladesh/) {
+async function openPartner(phone) {
   await phone.selectTab('Partners');
-  await phone.openRow(namePattern);
+  await phone.openRow(/Delta Garments Bangladesh/);
+  // Prices are the last collection that the cache loads.
+  await phone.waitForText('USD 0.4125');
 }
 
 async function openNewCustomerForm(phone, name) {

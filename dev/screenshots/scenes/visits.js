@@ -22,7 +22,7 @@ function createVisitScene(name, showScreen, login = 'sales') {
 }
 
 export default [
-  createVisitScene('visit-week'),
+  createVisitScene('visit-week', phone => phone.waitForText('Check in')),
   { ...createVisitScene('visit-week-empty'), isEmptyCompany: true },
   createVisitScene('visit-week-past', phone => selectWeek(phone, -2)),
   createVisitScene(
