@@ -43,7 +43,7 @@ test('acceptance check 1: a new customer with one contact appears in search', as
   await expectText('Partner saved');
 
   await fillField('Search customers', 'nusrat');
-  await expectText('Nusrat Jahan · +880 1711 234567');
+  await expectText('Nusrat Jahan +880 1711 234567');
   await fillField('Search customers', 'delta');
 
   await expectText('Delta Garments');

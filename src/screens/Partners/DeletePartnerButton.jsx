@@ -2,17 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText.jsx';
 import { DeleteButton } from '../../components/feedback/DeleteRecordButton.jsx';
-import { ErrorNotice } from '../../components/feedback/ErrorNotice.jsx';
-import { useOperationAction } from '../../hooks/useOperationAction.js';
 import { useDeletePartner } from '../../services/api/partners.js';
 import { useIsOnline } from '../../services/api/syncStatus.js';
 
-export function DeletePartnerButton({ partner }) {
+/** `operationAction` comes from useOperationAction; the screen shows its error. */
+export function DeletePartnerButton({ partner, operationAction }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const deletePartner = useDeletePartner();
-  const { runOperation, runningAction, error } = useOperationAction();
+  const { runOperation, runningAction } = operationAction;
 
   async function deleteAndClose() {
     const outcome = await deletePartner({ partner });
@@ -25,7 +24,6 @@ export function DeletePartnerButton({ partner }) {
 
   return (
     <>
-      <ErrorNotice error={error} />
       <DeleteButton
         name={partner.name}
         label={t(`partners.delete.${partner.type}`)}

@@ -19,6 +19,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader.jsx';
 import { Column, Row } from '../../components/layout/Stack.jsx';
 import { RecordBadge } from '../../components/RecordBadge.jsx';
 import { useAuthorization } from '../../hooks/useAuthorization.js';
+import { useOperationAction } from '../../hooks/useOperationAction.js';
 import { useUserName } from '../../services/api/users.js';
 import { getCountryName } from '../../utils/countryNames.js';
 import { ContactSection } from './ContactSection.jsx';
@@ -68,14 +69,14 @@ function PartnerSummary({ partner }) {
   );
 }
 
-function PartnerShortcuts({ partner }) {
+function PartnerShortcuts({ partner, error }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAllowed = useAuthorization();
   const isRequestAllowed =
     partner.type === 'customer' && isAllowed('writeRequest');
   return (
-    <ActionBar>
+    <ActionBar error={error}>
       {isAllowed('writeSalesRecord') && (
         <Button
           label={t('visits.plan')}
@@ -106,6 +107,7 @@ function PartnerDetail({ partner }) {
   const navigation = useNavigation();
   const isAllowed = useAuthorization();
   const isOwner = isAllowed('writeSalesRecord', partner);
+  const deletion = useOperationAction();
   const partnerId = partner.id;
   return (
     <>
@@ -130,9 +132,11 @@ function PartnerDetail({ partner }) {
           <LinkedBrandSection partnerId={partnerId} />
         )}
         <RecentActivity partner={partner} />
-        {isOwner && <DeletePartnerButton partner={partner} />}
+        {isOwner && (
+          <DeletePartnerButton partner={partner} operationAction={deletion} />
+        )}
       </ScreenContent>
-      <PartnerShortcuts partner={partner} />
+      <PartnerShortcuts partner={partner} error={deletion.error} />
     </>
   );
 }

@@ -31,10 +31,7 @@ const PartnerRow = memo(function PartnerRow({ partner, matchingContact }) {
       title={partner.name}
       subtitle={
         matchingContact
-          ? joinDetails(
-              matchingContact.name,
-              formatPhoneNumber(matchingContact.phone),
-            )
+          ? `${matchingContact.name}\n${formatPhoneNumber(matchingContact.phone)}`.trim()
           : joinDetails(getCountryName(partner.country), partner.paymentTerms)
       }
       status={partner.syncStatus}
