@@ -1,6 +1,8 @@
 import { transformAsync } from '@babel/core';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import { createServer } from 'vite';
+import { createServer as createHttpServer } from 'node:http';
+import { createServer as createViteServer } from 'vite';
 import {
   getClientSettings,
   getPortOffset,
@@ -47,12 +49,15 @@ export async function startPreviewServer(addCleanup) {
     global: 'globalThis',
     'process.env': '{"NODE_ENV":"development"}',
   };
-  const server = await createServer({
+  const httpServer = createHttpServer();
+  const viteServer = await createViteServer({
     configFile: false,
     root: 'dev/preview',
     cacheDir: `../../node_modules/.vite/${getPortOffset()}`,
     logLevel: 'warn',
-    server: { host: HOST, port: getPreviewPort(), strictPort: true },
+    // With its own HTTP server, Vite exits the process on SIGTERM before the emulators have stopped.
+    server: { middlewareMode: true, ws: { server: httpServer } },
+    appType: 'mpa',
     plugins: [babelPlugin],
     define: {
       ...globalDefinitions,
@@ -78,7 +83,10 @@ export async function startPreviewServer(addCleanup) {
       },
     },
   });
-  addCleanup(() => server.close());
-  await server.listen();
-  return server.resolvedUrls.local[0];
+  addCleanup(() => viteServer.close());
+  httpServer
+    .on('request', viteServer.middlewares)
+    .listen(getPreviewPort(), HOST);
+  await once(httpServer, 'listening');
+  return `http://${HOST}:${getPreviewPort()}/`;
 }
