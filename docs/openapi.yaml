@@ -178,6 +178,10 @@ components:
               errors:
                 type: array
                 items: { $ref: '#/components/schemas/RowIssue' }
+              ignoredColumns:
+                description: Headings or keys that name no field. Absent when there are none.
+                type: array
+                items: { type: string }
               warnings:
                 description: Values left out of applied rows. Absent when there are none.
                 type: array

@@ -7,7 +7,7 @@ export function isInstantField(fieldName) {
 }
 
 /** Returns a deep copy of `value` with `convertInstant` applied to each non-null instant field. */
-export function mapInstantFields(value, convertInstant) {
+function mapInstantFields(value, convertInstant) {
   if (value === null || typeof value !== 'object') {
     return value;
   }

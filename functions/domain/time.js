@@ -10,7 +10,7 @@ export function isValidDate(text) {
 
 export function isValidInstant(text) {
   return (
-    /T.*(Z|[+-]\d\d:?\d\d)$/.test(text) &&
+    /^2\d{3}-.*T.*(Z|[+-]\d\d:?\d\d)$/.test(text) &&
     moment.utc(text, moment.ISO_8601, true).isValid()
   );
 }

@@ -37,6 +37,8 @@ export const VALIDATION_MESSAGES = {
 
   duplicateCode: 'Another item already has this code.',
   duplicateBarcode: 'Item {{itemCode}} already has this barcode.',
+  codeLocked:
+    'The code stays {{itemCode}}, because the ERP knows this item by it.',
   unitLocked: 'The unit stays {{unit}}, because this item has movements.',
   unitNotConvertible:
     'This item is kept in {{itemUnit}}, and {{unit}} does not convert to it.',
@@ -48,6 +50,7 @@ export const VALIDATION_MESSAGES = {
   // Issues of imported rows.
   ambiguousSeparator:
     '"{{text}}" can mean {{groupedValue}} or {{decimalValue}}. Write it without ambiguity, or state the decimal separator of the file.',
+  impreciseNumber: 'A JSON number this long loses digits. Send it as a string.',
   scientificNotation:
     'A spreadsheet has shortened this value to "{{text}}". Format the column as text and enter it again.',
   tooManyCells:

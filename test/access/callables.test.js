@@ -120,6 +120,14 @@ test('handleMediaRequest admits only active staff', async () => {
   });
 });
 
+test('handleErpRequest admits no ID token', async () => {
+  const callerNamesByStatus = await groupCallersByOutcome(caller =>
+    fetchStatus(caller, 'handleErpRequest/v1/changes/partners'),
+  );
+
+  expect(Object.keys(callerNamesByStatus)).toEqual(['401']);
+});
+
 test('answers a callable without a token with HTTP 401', async () => {
   expect(await callOverHttp(null, 'postMovement', {})).toMatchObject({
     status: 401,

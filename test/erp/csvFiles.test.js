@@ -112,7 +112,6 @@ describe('numbers', () => {
     ['code,reorderLevel\nA,"1,25,000"', '125000.000'],
     ['code,reorderLevel\nA,"1,250"', '1250.000'],
     ['code,reorderLevel\nA,1.250', '1.250'],
-    ['code,reorderLevel\nA,"1,250"\nB,"12,5"', '1.250'],
     ['code;reorderLevel\nA;12,5', '12.500'],
     ['code;reorderLevel\nA;1.250,5', '1250.500'],
     ['code;reorderLevel\nA;1.250\nB;12,5', '1250.000'],
@@ -123,6 +122,13 @@ describe('numbers', () => {
     expect(parseFile('items', content)[0].values.reorderLevel).toBe(
       expectedQty,
     );
+  });
+
+  test('refuses 2,500 in a comma-delimited file that also has a decimal comma', () => {
+    const [row] = parseFile('items', 'code,reorderLevel\nA,"2,500"\nB,"1,25"');
+    expect(row.fieldIssues).toMatchObject([
+      { issue: { code: 'ambiguousSeparator' } },
+    ]);
   });
 
   test.each([

@@ -164,3 +164,21 @@ test('answers 404 for an unknown endpoint', async () => {
     await sendRequest(await createKey(), '/v1/orders', ITEMS_JSON),
   ).toMatchObject({ status: 404 });
 });
+
+test('matches JSON keys in any case', async () => {
+  const body = JSON.stringify({ rows: [{ ...ITEM_ROW, BARCODE: '0042' }] });
+
+  await sendRequest(await createKey(), '/v1/items', body);
+
+  expect(await readCollection('stockItems')).toMatchObject([
+    { barcode: '0042' },
+  ]);
+});
+
+test('lists the JSON keys that it ignored', async () => {
+  const body = JSON.stringify({ rows: [{ ...ITEM_ROW, price: 12 }] });
+
+  const response = await sendRequest(await createKey(), '/v1/items', body);
+
+  expect(response.body.ignoredColumns).toEqual(['price']);
+});

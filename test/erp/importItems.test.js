@@ -228,3 +228,11 @@ test('writes nothing in a dry run', async () => {
   ).toMatchObject({ createdCount: 1 });
   expect(await readDatabase()).toEqual({});
 });
+
+test('refuses a change in the app to the code of an imported item', async () => {
+  await runImport('items', [ITEM_ROW]);
+
+  await expect(editItemInApp({ code: 'WV-101' })).rejects.toMatchObject({
+    details: { issue: { code: 'codeLocked' } },
+  });
+});

@@ -110,3 +110,17 @@ test('carries the balance through a dry run of any length', async () => {
   });
   expect(summary).toMatchObject({ createdCount: 251, errors: [] });
 });
+
+test('refuses a numeric externalId that JSON cannot hold exactly', async () => {
+  const { errors } = await runImport('movements', [
+    { ...MOVEMENT_ROW, externalId: 2 ** 60 },
+  ]);
+
+  expect(errors).toEqual([
+    {
+      rowNumber: 1,
+      field: 'externalId',
+      message: 'A JSON number this long loses digits. Send it as a string.',
+    },
+  ]);
+});

@@ -19,7 +19,7 @@ export const partnerContentSchema = object({
   paymentTerms: createOptionalTextSchema(MAX_TEXT_LENGTHS.name),
 });
 
-export const savePartnerSchema = partnerContentSchema.shape({
+const savePartnerSchema = partnerContentSchema.shape({
   id: idSchema,
   baseVersion: baseVersionSchema,
 });

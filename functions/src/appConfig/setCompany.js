@@ -6,9 +6,7 @@ export const setCompany = {
   schema: setCompanySchema,
 
   async execute({ transaction }, company) {
-    // writeDocument updates only a document that the transaction has read.
-    await transaction.getDocument('appConfig', 'company');
-    transaction.writeDocument('appConfig', 'company', company);
+    await transaction.upsertDocument('appConfig', 'company', company);
     return company;
   },
 };

@@ -14,9 +14,7 @@ export const setMinVersion = {
         `minVersion ${minVersion} is above latestVersion ${latestVersion}, which would block every phone.`,
       );
     }
-    // writeDocument updates only a document that the transaction has read.
-    await transaction.getDocument('appConfig', 'version');
-    transaction.writeDocument('appConfig', 'version', {
+    await transaction.upsertDocument('appConfig', 'version', {
       minVersion,
       latestVersion,
     });

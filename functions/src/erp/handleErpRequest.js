@@ -23,7 +23,7 @@ const importQuerySchema = object({
   decimalSeparator: createEnumSchema(DECIMAL_SEPARATOR_NAMES).optional(),
 });
 
-// A misspelled `dryRun` that was ignored would import for real.
+// A misspelled `dryRun` that was ignored would commit the rows.
 function parseImportQuery(query) {
   const knownNames = Object.keys(importQuerySchema.fields);
   const unknownName = Object.keys(query).find(
@@ -60,18 +60,25 @@ function readRequestRows(request, importer, decimalSeparator) {
     maxRowCount: importer.maxRowCount,
   };
   return mediaType === 'text/csv'
-    ? readCsvRows(bytes, importer, { ...options, decimalSeparator }).rows
-    : readJsonRows(bytes, options);
+    ? readCsvRows(bytes, importer, { ...options, decimalSeparator })
+    : readJsonRows(bytes, importer, options);
 }
 
-function routeRequest(context, request) {
+async function routeRequest(context, request) {
   const route = `${request.method} ${request.path}`;
 
   const importer = IMPORTERS[IMPORT_ROUTE.exec(route)?.[1]];
   if (importer) {
     const { dryRun, decimalSeparator } = parseImportQuery(request.query);
-    const rows = readRequestRows(request, importer, decimalSeparator);
-    return importRows(context, importer, rows, { isDryRun: dryRun });
+    const { rows, ignoredColumns } = readRequestRows(
+      request,
+      importer,
+      decimalSeparator,
+    );
+    const summary = await importRows(context, importer, rows, {
+      isDryRun: dryRun,
+    });
+    return ignoredColumns.length > 0 ? { ...summary, ignoredColumns } : summary;
   }
 
   const collection = FEED_ROUTE.exec(route)?.[1];

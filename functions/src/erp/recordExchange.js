@@ -13,9 +13,7 @@ async function writeExchangeTime(context, minIntervalMs) {
     return;
   }
   await runDocumentTransaction(context, async transaction => {
-    // writeDocument updates only a document that the transaction has read.
-    await transaction.getDocument('appConfig', 'erp');
-    transaction.writeDocument('appConfig', 'erp', {
+    await transaction.upsertDocument('appConfig', 'erp', {
       lastExchangeAt: context.now,
     });
   });

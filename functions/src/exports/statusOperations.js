@@ -3,6 +3,7 @@ import { assertActionAllowed } from '../../domain/permissions.js';
 import { exportIdSchema } from '../../domain/schemas/exports.js';
 import { allocateNumber } from '../operations/allocateNumber.js';
 import { getDocumentResult } from '../operations/documentResult.js';
+import { assertOrderReferences } from '../operations/references.js';
 import { applyLineMovements } from '../stock/applyMovement.js';
 import {
   assertExportTransition,
@@ -24,6 +25,7 @@ export const submitExport = {
     );
     assertActionAllowed(context.user, 'writeExport', exportOrder);
     assertExportTransition(exportOrder, 'submit');
+    await assertOrderReferences(context.transaction, exportOrder);
     const changes = {
       status: 'qc_pending',
       number: await allocateNumber(context, 'EX'),

@@ -108,6 +108,12 @@ class DocumentTransaction {
     return document;
   }
 
+  /** Like `writeDocument`, for a document that may exist and has not been read. */
+  async upsertDocument(collection, id, changes) {
+    await this.getDocument(collection, id);
+    return this.writeDocument(collection, id, changes);
+  }
+
   /** Writes editable fields, and increments `contentVersion` if one of them changes. */
   writeContent(collection, id, content) {
     const currentDocument = this.#getCurrentDocument(`${collection}/${id}`);

@@ -21,7 +21,8 @@ const PRIVATE_COLLECTIONS = [
 
 const CONSOLE_USER = { id: 'console' };
 
-const envelopeSchema = object({ operationId: idSchema });
+// An operationId can become a document id, and ids with this prefix belong to the ERP link.
+const envelopeSchema = object({ operationId: idSchema.matches(/^(?!erp-)/) });
 
 function assertPayloadSize(data) {
   const byteCount = Buffer.byteLength(JSON.stringify(data ?? null));

@@ -1,7 +1,11 @@
 import { createCondition } from '../../domain/conditions.js';
 import { createPreconditionError } from '../../domain/OperationError.js';
 import { ZERO_QUANTITY } from '../../domain/quantity.js';
-import { getDerivedItemFields, NEW_ITEM_FIELDS } from '../../domain/stock.js';
+import {
+  getCodeKey,
+  getDerivedItemFields,
+  NEW_ITEM_FIELDS,
+} from '../../domain/stock.js';
 import { createFieldError } from '../../domain/validation.js';
 
 async function assertNoOpenLines(transaction, item) {
@@ -27,6 +31,10 @@ async function assertNoOpenLines(transaction, item) {
 async function assertChangeAllowed(transaction, item, content) {
   const isUnitChanged = content.unit !== item.unit;
   const isBeingArchived = content.isArchived && !item.isArchived;
+  // The next import would recreate the item under its previous code.
+  if (item.importDigest && getCodeKey(content.code) !== item.codeKey) {
+    throw createFieldError('code', { code: 'codeLocked', itemCode: item.code });
+  }
   if (isUnitChanged && item.movementCount > 0) {
     throw createFieldError('unit', { code: 'unitLocked', unit: item.unit });
   }

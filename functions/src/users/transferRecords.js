@@ -89,7 +89,7 @@ const transferRecordBatch = {
         },
       );
     }
-    // A sales phone listens only to its own visits, so it never learns that one has left.
+    // A sales phone listens only to its own visits, so a transferred one stays in its cache.
     if (counts.visitPlans > 0) {
       for (const { id, accessVersion } of [sourceUser, targetUser]) {
         transaction.writeDocument('users', id, {

@@ -12,7 +12,7 @@ export function getContactId(partnerId, contactName) {
 }
 
 /**
- * Old systems hold many outdated numbers. One must not keep its partner out, nor be stored where
+ * Old systems hold many outdated numbers. One must not fail the partner's row, nor be stored where
  * the contact form would refuse it, so it is treated as omitted and reported as a warning.
  */
 function parsePhone(text, country) {
@@ -32,13 +32,13 @@ function parsePhone(text, country) {
 /** The derived id comes first, because it still matches after a rename or deletion in the app. */
 function findContactId(partner, contactName, storedContacts) {
   const derivedId = getContactId(partner.id, contactName);
-  const namesakes = storedContacts.filter(
+  const contactsWithSameName = storedContacts.filter(
     contact => normalizeText(contact.name) === normalizeText(contactName),
   );
   const storedContact =
     storedContacts.find(contact => contact.id === derivedId) ??
-    namesakes.find(contact => !contact.isDeleted) ??
-    namesakes.find(contact => contact.importDigest);
+    contactsWithSameName.find(contact => !contact.isDeleted) ??
+    contactsWithSameName.find(contact => contact.importDigest);
   return storedContact?.id ?? derivedId;
 }
 

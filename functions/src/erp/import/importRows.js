@@ -6,7 +6,7 @@ import { recountAffectedDecisionPoints } from '../../decisionPoints/recountDecis
 import { runDocumentTransaction } from '../../operations/DocumentTransaction.js';
 import { fetchTimeZone } from '../../platform/queries.js';
 import { recordExchange } from '../recordExchange.js';
-import { splitIntoBatches } from './batches.js';
+import { splitIntoBatches } from './splitIntoBatches.js';
 import { validateRows } from './validateRows.js';
 
 // The row field at which a business refusal is reported.

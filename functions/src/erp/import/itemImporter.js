@@ -6,8 +6,8 @@ import {
 } from '../../../domain/stock.js';
 import { createFieldError } from '../../../domain/validation.js';
 import { writeStockItem } from '../../stock/writeStockItem.js';
-import { queryByValues } from './batches.js';
 import { assertRowComplete, mergeImportedValues } from './importedDocuments.js';
+import { queryByValues } from './queryByValues.js';
 import { itemRowSchema } from './rowSchemas.js';
 
 // Stored digests depend on this order; append a new field.

@@ -1,8 +1,8 @@
 import { getCodeKey } from '../../../domain/stock.js';
 import { createFieldError } from '../../../domain/validation.js';
 import { applyMovement } from '../../stock/applyMovement.js';
-import { queryByValues } from './batches.js';
 import { getImportedDocumentId } from './importedDocuments.js';
+import { queryByValues } from './queryByValues.js';
 import { movementRowSchema } from './rowSchemas.js';
 
 function assertSameMovement(movement, values) {

@@ -1,11 +1,11 @@
 import { ERP_USER_ID, isActionAllowed } from '../../../domain/permissions.js';
 import { createFieldError } from '../../../domain/validation.js';
 import { applyContact, getContactId } from './applyContact.js';
-import { queryByValues } from './batches.js';
 import {
   assertRowComplete,
   getImportedDocumentId,
 } from './importedDocuments.js';
+import { queryByValues } from './queryByValues.js';
 import { partnerRowSchema } from './rowSchemas.js';
 import { upsertOwnedDocument } from './upsertOwnedDocument.js';
 
@@ -57,7 +57,7 @@ export const partnerImporter = {
     if (values.contactName) {
       records.push({
         key: getContactId(partnerId, values.contactName),
-        fields: CONTACT_DETAIL_FIELDS,
+        fields: ['contactName', ...CONTACT_DETAIL_FIELDS],
       });
     }
     return records;

@@ -62,6 +62,9 @@ const externalIdSchema = createTextSchema(MAX_TEXT_LENGTHS.id).transform(
   removeZeroFraction,
 );
 
+const itemCodeSchema =
+  stockItemContentSchema.fields.code.transform(removeZeroFraction);
+
 const unitSchema = stockItemContentSchema.fields.unit.transform(
   createTextTransform(normalizeUnit),
 );
@@ -75,6 +78,7 @@ const countryNameSchema = createTextSchema(MAX_TEXT_LENGTHS.name)
   );
 
 export const itemRowSchema = stockItemContentSchema.shape({
+  code: itemCodeSchema,
   barcode: stockItemContentSchema.fields.barcode.transform(removeZeroFraction),
   unit: unitSchema,
 });
@@ -94,7 +98,7 @@ export const partnerRowSchema = object({
 
 export const movementRowSchema = object({
   externalId: externalIdSchema,
-  itemCode: stockItemContentSchema.fields.code,
+  itemCode: itemCodeSchema,
   ...movementContentSchema.omit(['itemId']).fields,
   type: makeCaseInsensitive(movementContentSchema.fields.type),
   unit: makeOptional(unitSchema),

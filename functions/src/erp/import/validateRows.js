@@ -1,5 +1,15 @@
 import { validateValues } from '../../../domain/validation.js';
 
+// yup would convert any of these values to text.
+function findJsonValueIssue(value) {
+  if (typeof value === 'number') {
+    return Math.abs(value) > Number.MAX_SAFE_INTEGER
+      ? { code: 'impreciseNumber' }
+      : null;
+  }
+  return typeof value === 'string' ? null : { code: 'invalidValue' };
+}
+
 /** Returns a function that validates the fields which a row has, and the required ones. */
 function createCellValidator({ schema, requiredFields }) {
   // Building a schema costs more than running it, and most rows have the same fields.
@@ -9,16 +19,11 @@ function createCellValidator({ schema, requiredFields }) {
     const fields = Object.keys(schema.fields).filter(
       field => cells[field] !== undefined || requiredFields.includes(field),
     );
-    // yup would convert a JSON boolean or object to text.
-    const mistypedField = fields.find(
-      field => !['string', 'number'].includes(typeof (cells[field] ?? '')),
-    );
-    if (mistypedField) {
-      return {
-        fieldIssues: [
-          { field: mistypedField, issue: { code: 'invalidValue' } },
-        ],
-      };
+    const fieldIssues = fields
+      .map(field => ({ field, issue: findJsonValueIssue(cells[field] ?? '') }))
+      .filter(({ issue }) => issue);
+    if (fieldIssues.length > 0) {
+      return { fieldIssues };
     }
 
     const fieldList = fields.join();

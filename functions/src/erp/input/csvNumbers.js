@@ -24,15 +24,13 @@ function getImpliedSeparator(text) {
   return lastSeparator === '.' ? 'point' : 'comma';
 }
 
-/** Returns the name of the decimal separator on which `numberTexts` agree, or null. */
+/** Returns the name of the decimal separator on which `numberTexts` and `delimiter` agree, or null. */
 export function inferDecimalSeparator(numberTexts, delimiter) {
-  const separators = [...new Set(numberTexts.map(getImpliedSeparator))].filter(
-    Boolean,
-  );
   // A spreadsheet that writes decimal commas delimits its CSV with semicolons.
-  if (separators.length === 0 && delimiter === ',') {
-    return 'point';
-  }
+  const delimiterSeparator = delimiter === ',' ? 'point' : null;
+  const separators = [
+    ...new Set([delimiterSeparator, ...numberTexts.map(getImpliedSeparator)]),
+  ].filter(Boolean);
   return separators.length === 1 ? separators[0] : null;
 }
 

@@ -1,6 +1,7 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { createInputError } from '../inputError.js';
 import { assertRowCount } from './assertRowCount.js';
+import { createFieldMatcher } from './createFieldMatcher.js';
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_ROW_COUNT = 20;
@@ -14,15 +15,9 @@ const PARSER_OPTIONS = {
   skip_empty_lines: true,
 };
 
-function getColumnKey(heading) {
-  return heading.toLowerCase().replace(/[^a-z0-9]/g, '');
-}
-
 /** Returns each of the first rows under each delimiter, with the field that each cell names. */
 function getHeaderCandidates(text, knownFields) {
-  const fieldsByKey = new Map(
-    knownFields.map(field => [getColumnKey(field), field]),
-  );
+  const findField = createFieldMatcher(knownFields);
   return DELIMITERS.flatMap(delimiter =>
     parse(text, {
       ...PARSER_OPTIONS,
@@ -31,9 +26,7 @@ function getHeaderCandidates(text, knownFields) {
       // Quotes need not balance under a wrong delimiter. parseRecords reports a real error.
       skip_records_with_error: true,
     }).map((headings, recordIndex) => {
-      const fields = headings.map(heading =>
-        fieldsByKey.get(getColumnKey(heading)),
-      );
+      const fields = headings.map(findField);
       const fieldCount = fields.filter(Boolean).length;
       return { delimiter, recordIndex, headings, fields, fieldCount };
     }),

@@ -1,5 +1,6 @@
 import { createInputError } from '../inputError.js';
 import { assertRowCount } from './assertRowCount.js';
+import { createFieldMatcher } from './createFieldMatcher.js';
 import { decodeText } from './decodeText.js';
 
 function parseJson(text) {
@@ -13,8 +14,8 @@ function parseJson(text) {
   }
 }
 
-/** Returns the input rows of a `{ "rows": [...] }` body, numbered from 1. */
-export function readJsonRows(bytes, { encoding, maxRowCount }) {
+/** Returns `{ rows, ignoredColumns }` for a `{ "rows": [...] }` body. Rows are numbered from 1. */
+export function readJsonRows(bytes, importer, { encoding, maxRowCount }) {
   const rows = parseJson(decodeText(bytes, encoding))?.rows;
   if (!Array.isArray(rows)) {
     throw createInputError(
@@ -23,9 +24,20 @@ export function readJsonRows(bytes, { encoding, maxRowCount }) {
     );
   }
   assertRowCount(rows.length, maxRowCount);
-  return rows.map((cells, rowIndex) => ({
-    rowNumber: rowIndex + 1,
-    cells: cells ?? {},
-    fieldIssues: [],
-  }));
+
+  const findField = createFieldMatcher(Object.keys(importer.schema.fields));
+  const entriesOfRows = rows.map(row =>
+    typeof row === 'object' ? Object.entries(row ?? {}) : [],
+  );
+  const names = new Set(entriesOfRows.flat().map(([name]) => name));
+  return {
+    rows: entriesOfRows.map((entries, rowIndex) => ({
+      rowNumber: rowIndex + 1,
+      cells: Object.fromEntries(
+        entries.map(([name, value]) => [findField(name) ?? name, value]),
+      ),
+      fieldIssues: [],
+    })),
+    ignoredColumns: [...names].filter(name => !findField(name)),
+  };
 }

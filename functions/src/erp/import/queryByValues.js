@@ -1,16 +1,9 @@
 import { Buffer } from 'node:buffer';
 import { createCondition } from '../../../domain/conditions.js';
+import { splitIntoBatches } from './splitIntoBatches.js';
 
 // Firestore's limit on the values of one `in` filter.
 const MAX_IN_VALUE_COUNT = 30;
-
-export function splitIntoBatches(elements, batchSize) {
-  const batches = [];
-  for (let index = 0; index < elements.length; index += batchSize) {
-    batches.push(elements.slice(index, index + batchSize));
-  }
-  return batches;
-}
 
 /** Returns the matches of one range query, or null if the range has more documents than values. */
 async function queryDenseRange(transaction, collection, field, valueSet) {
