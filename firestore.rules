@@ -76,6 +76,8 @@ service cloud.firestore {
       return isSalesOrManager()
         && data.keys().toSet() == fields.concat(metadataFields).toSet()
         && data.ownerId == request.auth.uid
+        // Ids with this prefix belong to the ERP link.
+        && !request.resource.id.matches('erp-.*')
         && data.version == 1
         && data.contentVersion == 1
         && data.isDeleted == false

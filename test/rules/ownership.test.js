@@ -95,3 +95,6 @@ test('the owner cannot write the tombstone of a partner', async () => {
   await seedRecord('owner', 'partners');
   await assertFails(updateRecord('owner', 'partners', { isDeleted: true }));
 });
+
+test('refuses a document id with the prefix of the ERP link', () =>
+  assertFails(createRecord('owner', 'partners', {}, 'erp-1')));

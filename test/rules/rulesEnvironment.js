@@ -99,8 +99,8 @@ function getNewRecordFields(ownerId, collectionName, overrides) {
 }
 
 /** Returns the reference through which `userId` reaches the one record under test. */
-export function getRecordReference(userId, collectionName) {
-  return doc(getClient(userId), `${collectionName}/record`);
+export function getRecordReference(userId, collectionName, id = 'record') {
+  return doc(getClient(userId), `${collectionName}/${id}`);
 }
 
 export function seedRecord(ownerId, collectionName, overrides) {
@@ -112,9 +112,9 @@ export function seedRecord(ownerId, collectionName, overrides) {
   ]);
 }
 
-export function createRecord(userId, collectionName, overrides) {
+export function createRecord(userId, collectionName, overrides, id) {
   return setDoc(
-    getRecordReference(userId, collectionName),
+    getRecordReference(userId, collectionName, id),
     getNewRecordFields(userId, collectionName, overrides),
   );
 }

@@ -17,19 +17,28 @@ if (!FIRESTORE_EMULATOR_HOST || !FIREBASE_AUTH_EMULATOR_HOST) {
 
 export const adminServices = createAdminServices({ projectId: PROJECT_ID });
 
+const MAX_ERASE_ATTEMPT_COUNT = 30;
+
+// An erase fails while a transaction that the previous test abandoned still holds its locks.
+async function sendDeleteRequest(url, attemptNumber = 1) {
+  const response = await fetch(url, { method: 'DELETE' });
+  if (response.ok) {
+    return;
+  }
+  if (attemptNumber === MAX_ERASE_ATTEMPT_COUNT) {
+    throw new Error(
+      `DELETE ${url} answered ${response.status}: ${await response.text()}`,
+    );
+  }
+  await sendDeleteRequest(url, attemptNumber + 1);
+}
+
 export async function eraseEmulators() {
   const urls = [
     `http://${FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`,
     `http://${FIREBASE_AUTH_EMULATOR_HOST}/emulator/v1/projects/${PROJECT_ID}/accounts`,
   ];
-  for (const url of urls) {
-    const response = await fetch(url, { method: 'DELETE' });
-    if (!response.ok) {
-      throw new Error(
-        `DELETE ${url} answered ${response.status}: ${await response.text()}`,
-      );
-    }
-  }
+  await Promise.all(urls.map(url => sendDeleteRequest(url)));
 }
 
 /** Gives each test an empty database. With `isShared`, it is erased once for the whole file. */
