@@ -6,9 +6,11 @@ import dashboard from './en/dashboard.js';
 import deliveries from './en/deliveries.js';
 import documents from './en/documents.js';
 import exportOrders from './en/exports.js';
+import market from './en/market.js';
 import partners from './en/partners.js';
 import session from './en/session.js';
 import stock from './en/stock.js';
+import visits from './en/visits.js';
 
 const LANGUAGE = 'en';
 
@@ -31,9 +33,22 @@ for (const bundle of [
   deliveries,
   documents,
   exportOrders,
+  market,
   partners,
   session,
   stock,
+  visits,
 ]) {
   i18n.addResourceBundle(LANGUAGE, 'translation', bundle, true);
 }
+
+// i18next's own list format needs Intl.ListFormat, which Hermes lacks.
+i18n.services.formatter.add('collectionList', collectionNames => {
+  const labels = collectionNames.map(name => i18n.t(`partners.links.${name}`));
+  return labels.length === 1
+    ? labels[0]
+    : i18n.t('partners.linkList', {
+        leadingLabels: labels.slice(0, -1).join(', '),
+        lastLabel: labels.at(-1),
+      });
+});

@@ -98,7 +98,7 @@ test('downloads the bytes of an uploaded photo', async () => {
   await launchAndSignIn();
   const { url } = await services.mediaStore.upload(PHOTO_URI, 'proof');
 
-  const { uri, headers } = await services.mediaStore.getImageSource(url);
+  const [{ uri, headers }] = await services.mediaStore.getImageSource(url);
   const response = await fetch(uri, { headers });
 
   expect(Buffer.from(await response.arrayBuffer())).toEqual(PHOTO_BYTES);

@@ -127,3 +127,28 @@ test('does not change the confirmed balance for a pending movement', async () =>
 
   expect(phone.getDocuments('stockItems')[0].availableQty).toBe('100.000');
 });
+
+test('does not lay an edit over a document whose status has frozen it', async () => {
+  const phone = await openQueue();
+  const documentPath = 'deliveryRequests/request-1';
+  await phone.enqueueAll({
+    ...createRequestEdit('edit', 1),
+    documentPath,
+    localChanges: { address: 'Edited offline' },
+    sourceStatuses: ['draft'],
+  });
+
+  await phone.storeDocuments({
+    [documentPath]: {
+      id: 'request-1',
+      version: 2,
+      contentVersion: 1,
+      status: 'cancelled',
+      address: 'Konabari',
+    },
+  });
+
+  expect(phone.getDocuments('deliveryRequests')).toMatchObject([
+    { address: 'Konabari' },
+  ]);
+});

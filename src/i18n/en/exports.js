@@ -12,7 +12,6 @@ export default {
     shipsOn: 'Ships {{date}}',
     shippedOn: 'Left {{date}}',
     awaitingReview: 'Pass recorded, waiting for approval',
-    shortfall: 'Short by {{quantity}}',
     editVoidsQc:
       'Changing the items or their quantities means a new QC inspection.',
     save: 'Save export',

@@ -1,9 +1,4 @@
-import market from './market.js';
-import visits from './visits.js';
-
 export default {
-  ...market,
-  ...visits,
   partners: {
     segments: {
       customer: 'Customers',
@@ -100,14 +95,11 @@ export default {
     phone: 'Phone',
     designation: 'Designation',
     partnerId: 'Partner',
-    ...market.fields,
-    ...visits.fields,
   },
-  options: { customer: 'Customer', supplier: 'Supplier', ...market.options },
+  options: { customer: 'Customer', supplier: 'Supplier' },
   errors: {
     partner_has_links:
       'This partner cannot be deleted, because it has {{linkedCollections, collectionList}}.',
     invalid_owner: 'Choose an active member of sales or a manager.',
-    ...visits.errors,
   },
 };

@@ -28,6 +28,7 @@ export default {
     noMovementsMessage: 'Stock that goes in or out is listed here.',
     balanceLeft: '{{quantity}} left',
     balanceAfter: 'Balance after this movement',
+    pendingChange: 'Earlier movements waiting to sync',
     convertedQuantity: 'In the item’s unit',
     switchUnit: { m: 'Enter in metres', yd: 'Enter in yards' },
     movementSummary: {

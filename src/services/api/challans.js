@@ -31,6 +31,7 @@ export function useSaveChallan() {
           isNew ? 'challans.newChallan' : 'challans.operations.saveChallan',
         ),
       },
+      sourceStatuses: ['draft'],
       isQueueable: true,
     };
   });

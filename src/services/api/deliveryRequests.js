@@ -1,4 +1,7 @@
-import { getNewRequestFields } from '#domain/requests.js';
+import {
+  getNewRequestFields,
+  REQUEST_SOURCE_STATUSES,
+} from '#domain/requests.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import { useOperation } from './operations.js';
 
@@ -23,6 +26,7 @@ export function useSaveRequest() {
       localChanges: isNew
         ? { ...getNewRequestFields(context), ...content }
         : content,
+      sourceStatuses: REQUEST_SOURCE_STATUSES.edit,
       summary: {
         title: getOrderTitle(content, context),
         description: context.t(
@@ -34,14 +38,15 @@ export function useSaveRequest() {
   });
 }
 
-/** An operation with `getLocalChanges(payload)` is queueable; one without it needs a connection. */
-function useRequestOperation(callableName, getLocalChanges) {
+/** An operation with `transition` and `getLocalChanges(payload)` is queueable; any other needs a connection. */
+function useRequestOperation(callableName, transition, getLocalChanges) {
   return useOperation((payload, context) => ({
     method: 'call',
     path: callableName,
     body: payload,
     documentPath: `deliveryRequests/${payload.requestId}`,
     localChanges: getLocalChanges?.(payload) ?? null,
+    sourceStatuses: REQUEST_SOURCE_STATUSES[transition],
     summary: {
       title: getOrderTitle(
         context.getCachedDocument('deliveryRequests', payload.requestId),
@@ -54,11 +59,15 @@ function useRequestOperation(callableName, getLocalChanges) {
 }
 
 export function useSubmitRequest() {
-  return useRequestOperation('submitRequest', () => ({ status: 'submitted' }));
+  return useRequestOperation('submitRequest', 'submit', () => ({
+    status: 'submitted',
+  }));
 }
 
 export function useCancelRequest() {
-  return useRequestOperation('cancelRequest', () => ({ status: 'cancelled' }));
+  return useRequestOperation('cancelRequest', 'cancel', () => ({
+    status: 'cancelled',
+  }));
 }
 
 export function useApproveRequest() {
@@ -74,15 +83,19 @@ export function useCreateBackorderRequest() {
 }
 
 export function useScheduleRequest() {
-  return useRequestOperation('scheduleRequest', ({ slotStart, vehicle }) => ({
-    status: 'scheduled',
-    slotStart,
-    vehicle,
-  }));
+  return useRequestOperation(
+    'scheduleRequest',
+    'schedule',
+    ({ slotStart, vehicle }) => ({
+      status: 'scheduled',
+      slotStart,
+      vehicle,
+    }),
+  );
 }
 
 export function useUnscheduleRequest() {
-  return useRequestOperation('unscheduleRequest', () => ({
+  return useRequestOperation('unscheduleRequest', 'unschedule', () => ({
     status: 'approved',
     slotStart: null,
     vehicle: null,

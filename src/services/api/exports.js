@@ -1,4 +1,5 @@
 import {
+  EXPORT_SOURCE_STATUSES,
   getNewExportFields,
   isInspectionVoided,
   VOIDED_INSPECTION_FIELDS,
@@ -42,6 +43,7 @@ export function useSaveExport() {
           VOIDED_INSPECTION_FIELDS),
         ...content,
       },
+      sourceStatuses: EXPORT_SOURCE_STATUSES.edit,
       isQueueable: true,
     };
   });

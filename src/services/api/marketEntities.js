@@ -1,5 +1,5 @@
 import { createSetRequest, useOperation } from './operations.js';
-import { saveWithChild } from './ownedDocuments.js';
+import { useSaveWithChild } from './ownedDocuments.js';
 import { useSavePrice } from './priceObservations.js';
 
 /** The values may include the first `price` of a new brand or competitor. */
@@ -19,11 +19,11 @@ export function useSaveMarketEntity() {
       },
     }),
   );
+  const saveWithPrice = useSaveWithChild(
+    saveEntity,
+    savePrice,
+    'priceObservations',
+  );
   return ({ price, ...entity }) =>
-    saveWithChild({
-      saveParent: saveEntity,
-      parent: entity,
-      saveChild: savePrice,
-      child: price && { ...price, marketEntityId: entity.id },
-    });
+    saveWithPrice(entity, price && { ...price, marketEntityId: entity.id });
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { v4 as generateUuid } from 'uuid';
-import { useCollection } from './documents.js';
+import { useDocumentIdentity } from '../../hooks/useDocumentIdentity.js';
+import { useCollection, useDocumentReader } from './documents.js';
 import { createSetRequest, useOperation } from './operations.js';
 
 /** Returns the cached documents whose `linkField` is `id`. */
@@ -13,15 +13,22 @@ export function useLinkedDocuments(collectionName, linkField, id) {
 }
 
 /**
- * Saves `parent`, and creates `child` unless it is null. Both are stored on the phone before either
- * is answered. The child is sent after its parent, so its outcome covers both.
+ * Returns a function that saves `parent`, and creates `child` unless it is null. Both are stored on
+ * the phone before either is answered. The child is sent after its parent, so its outcome covers both.
  */
-export async function saveWithChild({ saveParent, parent, saveChild, child }) {
-  const [parentOutcome, childOutcome] = await Promise.all([
-    saveParent(parent),
-    child && saveChild({ ...child, id: generateUuid(), baseVersion: 0 }),
-  ]);
-  return childOutcome ?? parentOutcome;
+export function useSaveWithChild(saveParent, saveChild, childCollectionName) {
+  // One id for the life of the form, so that saving again after a refusal adds no second child.
+  const { id } = useDocumentIdentity();
+  const getCachedDocument = useDocumentReader();
+  return async (parent, child) => {
+    const baseVersion =
+      getCachedDocument(childCollectionName, id)?.contentVersion ?? 0;
+    const [parentOutcome, childOutcome] = await Promise.all([
+      saveParent(parent),
+      child && saveChild({ ...child, id, baseVersion }),
+    ]);
+    return childOutcome ?? parentOutcome;
+  };
 }
 
 /** Returns a function that writes the tombstone of a contact, market entity, price or visit. */

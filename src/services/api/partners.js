@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import '../../i18n/collectionListFormat.js';
 import { useSaveContact } from './contacts.js';
 import { useCachedDocument, useCollection } from './documents.js';
 import { createSetRequest, useOperation } from './operations.js';
-import { saveWithChild } from './ownedDocuments.js';
+import { useSaveWithChild } from './ownedDocuments.js';
 
 /** Returns the partners of `type`, or all partners without it. */
 export function usePartners(type) {
@@ -41,13 +40,13 @@ export function useSavePartner() {
       },
     }),
   );
+  const saveWithContact = useSaveWithChild(
+    savePartner,
+    saveContact,
+    'contacts',
+  );
   return ({ contact, ...partner }) =>
-    saveWithChild({
-      saveParent: savePartner,
-      parent: partner,
-      saveChild: saveContact,
-      child: contact && { ...contact, partnerId: partner.id },
-    });
+    saveWithContact(partner, contact && { ...contact, partnerId: partner.id });
 }
 
 function usePartnerOperation(callableName) {

@@ -5,7 +5,8 @@ import { fromByteArray as encodeBase64 } from 'base64-js';
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 async function fetchPhotoDataUri(mediaStore, url) {
-  const { uri, headers } = await mediaStore.getImageSource(url);
+  // An Image source is an object or an array of them.
+  const [{ uri, headers }] = [await mediaStore.getImageSource(url)].flat();
   const response = await axios.get(uri, {
     headers,
     responseType: 'arraybuffer',

@@ -1,7 +1,13 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import { formatQuantity } from '#domain/numberFormat.js';
+import {
+  convertQuantity,
+  getConvertibleUnits,
+  sumQuantities,
+} from '#domain/quantity.js';
+import { getBalanceChange } from '#domain/stock.js';
 import { createConnectionError } from '../../utils/timeout.js';
 import { ALL_ITEMS } from '../sync/MovementHistory.js';
 import { useCachedDocument } from './documents.js';
@@ -108,4 +114,21 @@ export function useMovements(itemId = ALL_ITEMS) {
       error: nextPage.error,
     },
   };
+}
+
+/** Returns the change to the balance of `item` from pending movements that were queued before mount. */
+export function usePendingBalanceChange(item) {
+  const [mountedAt] = useState(() => new Date().toISOString());
+  const operations = usePendingOperations(
+    ({ lockKey, status, body, createdAt }) =>
+      createdAt < mountedAt &&
+      lockKey === getMovementLockKey(item.id) &&
+      status === 'pending' &&
+      getConvertibleUnits(item.unit).includes(body.unit),
+  );
+  return sumQuantities(
+    operations.map(({ body }) =>
+      convertQuantity(getBalanceChange(body), body.unit, item.unit),
+    ),
+  );
 }

@@ -43,15 +43,15 @@ export function useOlderVisits(dates) {
   );
   const [firstDate] = dates;
   const isIncomplete = hasMore && firstDate < getCacheWindowStart(today);
-  const isPageDue =
+  const shouldFetchPage =
     isIncomplete && isOnline && isSynced && !isFetching && !error;
 
   const loadPage = useEffectEvent(loadMore);
   useEffect(() => {
-    if (isPageDue) {
+    if (shouldFetchPage) {
       loadPage();
     }
-  }, [isPageDue, firstDate]);
+  }, [shouldFetchPage, firstDate]);
 
   if (!isIncomplete) {
     return { isIncomplete };
@@ -70,7 +70,10 @@ export function useOlderVisits(dates) {
 /** Returns the id of the visit that follows up `visit`, a queued one included, or null. */
 export function useReplannedVisitId(visit) {
   const [queuedReplan] = usePendingOperations(
-    ({ path, body }) => path === 'replanVisit' && body.visitId === visit.id,
+    ({ path, body, status }) =>
+      path === 'replanVisit' &&
+      status === 'pending' &&
+      body.visitId === visit.id,
   );
   return visit.replannedVisitId ?? queuedReplan?.body.newVisitId ?? null;
 }

@@ -37,13 +37,20 @@ function isOverlaid(operation, serverDocument, operations) {
   );
 }
 
+// A dispatch, shipment or cancellation freezes a document without raising its contentVersion.
+function isApplicable({ isCreation, sourceStatuses }, document) {
+  return document
+    ? (sourceStatuses?.includes(document.status) ?? true)
+    : isCreation;
+}
+
 /** Returns what the user sees of document `id`: the server's version under its queued operations. */
 export function applyOperations(id, serverDocument, operations) {
   let document = serverDocument;
   for (const operation of operations) {
     if (
       isOverlaid(operation, serverDocument, operations) &&
-      (document || operation.isCreation)
+      isApplicable(operation, document)
     ) {
       const contentVersion =
         isContentEdit(operation) || operation.isCreation

@@ -19,6 +19,7 @@ function isPrerequisite(operation) {
  * - `summary`: `{ title, description }`, the user's words for it under Pending changes.
  * - `isQueueable`: false if it needs a connection.
  * - `localChanges` (optional): the fields to show on the document until the server answers.
+ * - `sourceStatuses` (optional): the document statuses to which `localChanges` can apply.
  * - `isCreation` (optional): it creates the document; by default, when `baseVersion` is 0.
  * - `referencedPaths` (optional): documents whose queued creation must be sent first.
  * - `lockKey` (optional): while an online-only operation is unconfirmed, no different one with

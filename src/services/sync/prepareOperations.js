@@ -19,12 +19,12 @@ function prepareOnlineOperation(operation, store) {
       ({ lockKey, isQueueable }) =>
         lockKey === operation.lockKey && !isQueueable,
     );
-  const firstTry = earlierOperations.find(
+  const firstAttempt = earlierOperations.find(
     earlier =>
       earlier.status !== 'pending' && isSameRequest(earlier, operation),
   );
   const lockHolder = earlierOperations.find(
-    earlier => earlier !== firstTry && !isRefused(earlier),
+    earlier => earlier !== firstAttempt && !isRefused(earlier),
   );
   if (lockHolder) {
     throw createPreconditionError(
@@ -32,7 +32,7 @@ function prepareOnlineOperation(operation, store) {
       `Operation "${lockHolder.id}" with lockKey "${operation.lockKey}" is unconfirmed.`,
     );
   }
-  return firstTry ? resetOperation(firstTry) : operation;
+  return firstAttempt ? resetOperation(firstAttempt) : operation;
 }
 
 /** Returns the refused operation that `operation` corrects, and the edits that wait behind it. */
