@@ -9,10 +9,10 @@ export function RecordSummary({ title, statuses, children }) {
   return (
     <Card>
       <Row justify="space-between" isWrapping>
-        <AppText variant="title" style={styles.title}>
+        <AppText variant="title" style={styles.shrinkable}>
           {title}
         </AppText>
-        <Row gap="xs">
+        <Row gap="xs" isWrapping style={styles.shrinkable}>
           {statuses.filter(Boolean).map(status => (
             <RecordBadge key={status} status={status} />
           ))}
@@ -24,5 +24,5 @@ export function RecordSummary({ title, statuses, children }) {
 }
 
 const styles = StyleSheet.create({
-  title: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
 });

@@ -9,7 +9,8 @@ import { useAsyncAction } from './useAsyncAction.js';
  * - `getPayload(values)` maps the form's values to the schema's input; by default they are equal.
  * - `getFieldIssues(payload)` adds `{ field, issue }` entries that depend on cached data.
  * - `onSubmit(payload, submitOptions)` gets the normalized payload. If it rejects with a field
- *   error, that field shows it; any other error is `submitError`.
+ *   error, that field shows it; any other error is `submitError`. With the submit option
+ *   `skipsValidation`, it also runs for invalid values, with a null payload.
  *
  * Fields take the returned form and a `name`, which is a path such as `lines[0].qty`.
  */
@@ -66,7 +67,7 @@ export function useForm({
 
   async function submitForm(submitOptions = {}) {
     setIsSubmitAttempted(true);
-    if (fieldIssues.length === 0) {
+    if (fieldIssues.length === 0 || submitOptions.skipsValidation) {
       await runAction(submitOptions.name ?? 'submit', () =>
         onSubmit(payload, submitOptions),
       );

@@ -8,7 +8,7 @@ import { StockListScreen } from '../screens/Stock/StockListScreen.jsx';
 import { TabBar } from './TabBar.jsx';
 
 const Tab = createBottomTabNavigator();
-const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+const SCREEN_OPTIONS = { headerShown: false };
 
 function renderTabBar(tabBarProps) {
   return <TabBar {...tabBarProps} />;

@@ -1,6 +1,6 @@
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import {
   createThemedStyles,
   OVERLAY_SHADOW,
@@ -12,44 +12,49 @@ import { Avatar } from '../Avatar.jsx';
 import { Button, ButtonRow } from '../Button.jsx';
 import { Column } from '../layout/Stack.jsx';
 
-/** `onRequestClose` handles Android Back. `actions` stay visible while `children` scroll. */
-export function Dialog({
+/** A dialog over a scrim that covers its parent. `actions` stay visible while `children` scroll. */
+export function DialogOverlay({
   icon,
   tone,
   title,
   message,
   actions,
-  onRequestClose,
   children,
 }) {
   const styles = useStyles();
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, styles.scrim]}>
+      <View role="alertdialog" style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Column align="center">
+            <Avatar icon={icon} tone={tone} size={56} />
+          </Column>
+          <Column gap="xs">
+            <AppText role="heading" variant="heading" align="center">
+              {title}
+            </AppText>
+            <AppText variant="bodySmall" color="textSecondary" align="center">
+              {message}
+            </AppText>
+          </Column>
+          {children}
+        </ScrollView>
+        <ButtonRow>{actions}</ButtonRow>
+      </View>
+    </View>
+  );
+}
+
+/** `onRequestClose` handles Android Back. It is not animated, because iOS presents nothing during a dismissal. */
+export function Dialog({ onRequestClose, ...overlayProps }) {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
       onRequestClose={onRequestClose}
     >
-      <View style={styles.scrim}>
-        <View role="alertdialog" aria-modal style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
-            <Column align="center">
-              <Avatar icon={icon} tone={tone} size={56} />
-            </Column>
-            <Column gap="xs">
-              <AppText role="heading" variant="heading" align="center">
-                {title}
-              </AppText>
-              <AppText variant="bodySmall" color="textSecondary" align="center">
-                {message}
-              </AppText>
-            </Column>
-            {children}
-          </ScrollView>
-          <ButtonRow>{actions}</ButtonRow>
-        </View>
-      </View>
+      <DialogOverlay {...overlayProps} />
     </Modal>
   );
 }
@@ -96,7 +101,6 @@ export function ConfirmationDialog({
 
 const useStyles = createThemedStyles(colors => ({
   scrim: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACING.xl,

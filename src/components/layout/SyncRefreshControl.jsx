@@ -8,20 +8,20 @@ export function SyncRefreshControl({ onReload, ...refreshControlProps }) {
   const colors = useColors();
   const restartSync = useRestartSync();
   const isSyncing = useSyncState(state => state.isSyncing);
-  const [isPulled, setIsPulled] = useState(false);
-  if (isPulled && !isSyncing) {
-    setIsPulled(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (isRefreshing && !isSyncing) {
+    setIsRefreshing(false);
   }
 
   function handleRefresh() {
     restartSync();
     onReload?.();
-    setIsPulled(true);
+    setIsRefreshing(true);
   }
 
   return (
     <RefreshControl
-      refreshing={isPulled}
+      refreshing={isRefreshing}
       onRefresh={handleRefresh}
       tintColor={colors.primary}
       colors={[colors.primary]}

@@ -1,5 +1,6 @@
 import CheckCheckIcon from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
+import { isManagerRole } from '#domain/permissions.js';
 import { getDateInZone, getHourInZone } from '#domain/time.js';
 import { Avatar } from '../../components/Avatar.jsx';
 import { EmptyState } from '../../components/feedback/EmptyState.jsx';
@@ -97,6 +98,7 @@ export function DecisionPointsScreen({ navigation }) {
           }
         />
         {role === 'sales' ? <TodayVisits /> : <TodayDeliveries />}
+        {isManagerRole(role) && <TodayVisits isHiddenWhenEmpty />}
         <RoleShortcuts role={role} />
       </ScreenContent>
     </>

@@ -8,7 +8,7 @@ import { useExportTransitions } from './useExportTransitions.js';
 
 export function ArchiveExportButton({ exportOrder }) {
   const { t } = useTranslation();
-  const isPossible = useExportTransitions(exportOrder);
+  const isTransitionAllowed = useExportTransitions(exportOrder);
   const archiveExport = useArchiveExport();
   const { runOperation, runningAction, error } = useOperationAction();
 
@@ -23,7 +23,7 @@ export function ArchiveExportButton({ exportOrder }) {
   return (
     <>
       <ErrorNotice error={error} />
-      {isPossible('archive') && (
+      {isTransitionAllowed('archive') && (
         <ConfirmationButton
           label={t('exports.archive')}
           icon={ArchiveIcon}

@@ -20,7 +20,7 @@ export function ExportActions({ exportOrder }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAllowed = useAuthorization();
-  const isPossible = useExportTransitions(exportOrder);
+  const isTransitionAllowed = useExportTransitions(exportOrder);
   const isOnline = useIsOnline();
   const submitExport = useSubmitExport();
   const shipExport = useShipExport();
@@ -36,7 +36,7 @@ export function ExportActions({ exportOrder }) {
     if (!isOnline && isReviewable) {
       return t('sync.needsConnection.review');
     }
-    if (!isOnline && isPossible('ship')) {
+    if (!isOnline && isTransitionAllowed('ship')) {
       return t('sync.needsConnection.ship');
     }
     return t(`exports.shippingHints.${getExportStage(exportOrder)}`, {
@@ -46,7 +46,7 @@ export function ExportActions({ exportOrder }) {
 
   return (
     <ActionBar error={error} hint={getHint()}>
-      {(isPossible('submit') || runningAction === 'submit') && (
+      {(isTransitionAllowed('submit') || runningAction === 'submit') && (
         <Button
           label={t('exports.submit')}
           icon={SendIcon}
@@ -61,12 +61,12 @@ export function ExportActions({ exportOrder }) {
           }
         />
       )}
-      {isPossible('inspect') && (
+      {isTransitionAllowed('inspect') && (
         <Button
           label={t('qc.record')}
           icon={ClipboardCheckIcon}
           variant={
-            isPossible('ship') || exportOrder.isAwaitingReview
+            isTransitionAllowed('ship') || exportOrder.isAwaitingReview
               ? 'outline'
               : 'primary'
           }
@@ -86,7 +86,7 @@ export function ExportActions({ exportOrder }) {
           label={t('exports.ship')}
           icon={ShipIcon}
           flex={1}
-          isDisabled={!isPossible('ship') || !isOnline}
+          isDisabled={!isTransitionAllowed('ship') || !isOnline}
           isBusy={runningAction !== null}
           dialog={{
             icon: ShipIcon,

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { getExportStage, isExportTransitionAllowed } from '#domain/exports.js';
-import { formatQuantity } from '#domain/numberFormat.js';
-import { compareQuantities, subtractQuantities } from '#domain/quantity.js';
 import { ListCard } from '../../components/Card.jsx';
 import { DetailRow } from '../../components/DetailRow.jsx';
 import { OperationNotices } from '../../components/feedback/OperationNotices.jsx';
@@ -12,6 +10,7 @@ import { IconButton } from '../../components/IconButton.jsx';
 import { DocumentLoader } from '../../components/layout/DocumentLoader.jsx';
 import { ScreenContent } from '../../components/layout/ScreenContent.jsx';
 import { ScreenHeader } from '../../components/layout/ScreenHeader.jsx';
+import { FreeStockLines } from '../../components/lines/FreeStock.jsx';
 import { LineRow } from '../../components/lines/LineRow.jsx';
 import { RecordSummary } from '../../components/RecordSummary.jsx';
 import { Timeline } from '../../components/Timeline.jsx';
@@ -52,30 +51,20 @@ function ExportSummary({ exportOrder }) {
 function ExportLines({ exportOrder }) {
   const { t } = useTranslation();
   const isOpen = isExportTransitionAllowed(exportOrder, 'edit');
-
-  function describeShortfall({ qty, availableQty, unit }) {
-    return isOpen && availableQty && compareQuantities(qty, availableQty) > 0
-      ? t('exports.shortfall', {
-          quantity: formatQuantity(subtractQuantities(qty, availableQty), unit),
-        })
-      : null;
-  }
-
   return (
     <TitledSection
       title={t('fields.lines')}
       caption={t('lines.count', { count: exportOrder.lines.length })}
     >
-      <ListCard>
-        {exportOrder.lines.map(line => (
-          <LineRow
-            key={line.itemId}
-            line={line}
-            getCaption={describeShortfall}
-            valueCaptionColor="criticalText"
-          />
-        ))}
-      </ListCard>
+      {isOpen ? (
+        <FreeStockLines order={exportOrder} />
+      ) : (
+        <ListCard>
+          {exportOrder.lines.map(line => (
+            <LineRow key={line.itemId} line={line} />
+          ))}
+        </ListCard>
+      )}
       {!exportOrder.isArchived && (
         <SharePackingListButton exportOrder={exportOrder} variant="surface" />
       )}
@@ -87,7 +76,7 @@ function ExportDetail({ exportOrder }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAllowed = useAuthorization();
-  const isPossible = useExportTransitions(exportOrder);
+  const isTransitionAllowed = useExportTransitions(exportOrder);
   const { id: exportId, number, ownerId, events } = exportOrder;
   const stage = getExportStage(exportOrder);
 
@@ -96,7 +85,7 @@ function ExportDetail({ exportOrder }) {
       <ScreenHeader
         title={t(number ? 'exports.numbered' : 'exports.export', { number })}
         actions={
-          isPossible('edit') && (
+          isTransitionAllowed('edit') && (
             <IconButton
               icon={PencilIcon}
               label={t('exports.editExport')}
@@ -111,7 +100,7 @@ function ExportDetail({ exportOrder }) {
           lockKey={getQcLockKey(exportId)}
         />
         <ExportSummary exportOrder={exportOrder} />
-        {stage === 'draft' && !isPossible('edit') && (
+        {stage === 'draft' && !isTransitionAllowed('edit') && (
           <OwnerNotice ownerId={ownerId} />
         )}
         <QcRecordSection exportOrder={exportOrder} />

@@ -1,7 +1,7 @@
 import { isExportTransitionAllowed } from '#domain/exports.js';
 import { useAuthorization } from '../../hooks/useAuthorization.js';
 
-/** Returns `isPossible(transition)`: whether the status allows it and the user may perform it. */
+/** Returns `isTransitionAllowed(transition)`: whether the status allows it and the user may perform it. */
 export function useExportTransitions(exportOrder) {
   const isAllowed = useAuthorization();
   const permissionsByTransition = {

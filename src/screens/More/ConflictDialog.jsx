@@ -2,11 +2,12 @@ import isDeepEqual from 'fast-deep-equal';
 import CloudIcon from 'lucide-react-native/icons/cloud';
 import RefreshOffIcon from 'lucide-react-native/icons/refresh-cw-off';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText.jsx';
 import { Button } from '../../components/Button.jsx';
-import { Dialog } from '../../components/feedback/Dialog.jsx';
+import { DialogOverlay } from '../../components/feedback/Dialog.jsx';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice.jsx';
 import { DependentOperations } from '../../components/feedback/OperationActions.jsx';
 import { Icon } from '../../components/Icon.jsx';
@@ -61,6 +62,11 @@ export function ConflictDialog() {
   );
   const { discardOperation } = useQueueActions();
   const { runAction, error } = useAsyncAction();
+  useEffect(() => {
+    if (operation) {
+      Keyboard.dismiss();
+    }
+  }, [operation]);
   if (!operation) {
     return null;
   }
@@ -75,7 +81,8 @@ export function ConflictDialog() {
   );
   const fields = differingFields.length > 0 ? differingFields : labelledFields;
   return (
-    <Dialog
+    // Not a Modal: iOS never presents one that mounts while another is open.
+    <DialogOverlay
       icon={RefreshOffIcon}
       tone="warning"
       title={t('sync.conflict.title')}
@@ -111,7 +118,7 @@ export function ConflictDialog() {
         {t('sync.conflict.consequence')}
       </AppText>
       <ErrorNotice error={error} />
-    </Dialog>
+    </DialogOverlay>
   );
 }
 

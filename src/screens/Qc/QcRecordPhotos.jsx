@@ -46,7 +46,8 @@ export function QcRecordPhotos({ qcRecord }) {
   const isBusy = runningAction !== null;
   const isEditable =
     isAllowed('writeQcRecord', qcRecord) && !qcRecord.reviewedAt;
-  const isFull = qcRecord.photoUrls.length + unattachedCount >= MAX_PHOTO_COUNT;
+  const isPhotoLimitReached =
+    qcRecord.photoUrls.length + unattachedCount >= MAX_PHOTO_COUNT;
 
   async function uploadAndAttach() {
     await draftPhotos.uploadPhotos();
@@ -99,7 +100,7 @@ export function QcRecordPhotos({ qcRecord }) {
           title={t('qc.photos.unattachable', { count: unattachedCount })}
         />
       )}
-      {isEditable && qcRecord.isOpen && !isFull && !isBusy && (
+      {isEditable && qcRecord.isOpen && !isPhotoLimitReached && !isBusy && (
         <PhotoSourceButtons onPhoto={handlePhoto} />
       )}
     </>

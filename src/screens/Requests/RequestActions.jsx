@@ -29,11 +29,11 @@ export function RequestActions({ request, challans }) {
   const { runOperation, runningAction, error } = useOperationAction();
 
   const requestId = request.id;
-  const isPossible = (transition, action) =>
+  const isTransitionAllowed = (transition, action) =>
     isRequestTransitionAllowed(request, transition) &&
     isAllowed(action, request);
-  const isReviewable = isPossible('review', 'reviewRequest');
-  const isSchedulable = isPossible('schedule', 'scheduleRequest');
+  const isReviewable = isTransitionAllowed('review', 'reviewRequest');
+  const isSchedulable = isTransitionAllowed('schedule', 'scheduleRequest');
   const isBalanceRequestable =
     request.hasBalanceDue && isAllowed('writeRequest', request);
   const hasSlot = request.slotStart !== null;
@@ -56,7 +56,8 @@ export function RequestActions({ request, challans }) {
 
   return (
     <ActionBar error={error} hint={!isOnline && offlineHint}>
-      {(isPossible('submit', 'writeRequest') || runningAction === 'submit') && (
+      {(isTransitionAllowed('submit', 'writeRequest') ||
+        runningAction === 'submit') && (
         <Button
           label={t('requests.submit')}
           icon={SendIcon}

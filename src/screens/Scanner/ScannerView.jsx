@@ -19,6 +19,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { createThemedStyles, RADII, SPACING } from '../../theme/index.js';
 import { ManualEntryField } from './ManualEntryField.jsx';
 import { useCameraStatus } from './useCameraStatus.js';
+import { useRepeatFilter } from './useRepeatFilter.js';
 
 /**
  * Captures a code by camera or keyboard and calls `onScan(text)`, repeatedly while a barcode is
@@ -33,6 +34,7 @@ export function ScannerView({ title, submitLabel, onScan, children }) {
   const { BarcodeCamera } = useServices();
   const { status, isForeground, reportCameraError } = useCameraStatus();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const handleCameraScan = useRepeatFilter(onScan);
   const hasCamera = status === 'granted';
 
   return (
@@ -42,7 +44,7 @@ export function ScannerView({ title, submitLabel, onScan, children }) {
         <BarcodeCamera
           isActive={isFocused && isForeground}
           isTorchOn={isTorchOn}
-          onScan={onScan}
+          onScan={handleCameraScan}
           onError={reportCameraError}
           style={StyleSheet.absoluteFill}
         />

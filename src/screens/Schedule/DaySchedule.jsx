@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { formatDateWithPattern } from '#domain/time.js';
@@ -14,7 +15,10 @@ import { WeekStrip } from './WeekStrip.jsx';
 
 export function DaySchedule({ title, segmentedControl }) {
   const { today } = useCalendar();
-  const [date, setDate] = useState(today);
+  const navigation = useNavigation();
+  // A route parameter, so that a link to the schedule opens today.
+  const date = useRoute().params.date ?? today;
+  const setDate = selectedDate => navigation.setParams({ date: selectedDate });
   const [isMonthOpen, setIsMonthOpen] = useState(false);
   const { requests, isLoading } = useScheduledRequests(date);
   return (

@@ -101,7 +101,7 @@ export function SlotFormSheet({ route }) {
     getPayload: addSlotStart,
     onSubmit: (payload, { name }) =>
       name === 'unschedule'
-        ? unscheduleRequest({ requestId, baseVersion: payload.baseVersion })
+        ? unscheduleRequest({ requestId, baseVersion: form.values.baseVersion })
         : scheduleRequest(payload),
     successText: t('schedule.saved'),
   });
@@ -149,6 +149,7 @@ export function SlotFormSheet({ route }) {
           onPress={() =>
             form.submitForm({
               name: 'unschedule',
+              skipsValidation: true,
               successText: t('schedule.removed'),
             })
           }

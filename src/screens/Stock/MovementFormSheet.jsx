@@ -7,6 +7,7 @@ import {
   getConvertibleUnits,
   isNegativeQuantity,
   negateQuantity,
+  ZERO_QUANTITY,
 } from '#domain/quantity.js';
 import { parseQuantityText } from '#domain/schemas/decimalFields.js';
 import {
@@ -24,7 +25,10 @@ import { Column } from '../../components/layout/Stack.jsx';
 import { LinkButton } from '../../components/LinkButton.jsx';
 import { useOperationForm } from '../../hooks/useOperationForm.js';
 import { useCachedDocument } from '../../services/api/documents.js';
-import { usePostMovement } from '../../services/api/stockMovements.js';
+import {
+  usePendingBalanceChange,
+  usePostMovement,
+} from '../../services/api/stockMovements.js';
 import { useIsOnline } from '../../services/api/syncStatus.js';
 import { ItemReference } from './ItemReference.jsx';
 import { ICONS_BY_MOVEMENT_TYPE } from './MovementRow.jsx';
@@ -36,7 +40,7 @@ function applyDirection({ direction, ...movement }) {
     : movement;
 }
 
-function BalancePreview({ item, values }) {
+function BalancePreview({ item, pendingChange, values }) {
   const { t } = useTranslation();
   const enteredQty = parseQuantityText(values.qty);
   if (enteredQty === null) {
@@ -44,7 +48,7 @@ function BalancePreview({ item, values }) {
   }
   const qty = convertQuantity(enteredQty, values.unit, item.unit);
   const balance = addQuantities(
-    item.availableQty,
+    addQuantities(item.availableQty, pendingChange),
     getBalanceChange(applyDirection({ ...values, qty })),
   );
   return (
@@ -53,6 +57,12 @@ function BalancePreview({ item, values }) {
         <DetailRow
           label={t('stock.convertedQuantity')}
           value={formatQuantity(qty, item.unit)}
+        />
+      )}
+      {pendingChange !== ZERO_QUANTITY && (
+        <DetailRow
+          label={t('stock.pendingChange')}
+          value={formatQuantity(pendingChange, item.unit)}
         />
       )}
       <DetailRow
@@ -69,6 +79,7 @@ export function MovementFormSheet({ route }) {
   const isOnline = useIsOnline();
   const postMovement = usePostMovement();
   const item = useCachedDocument('stockItems', route.params.itemId);
+  const pendingChange = usePendingBalanceChange(item);
   const form = useOperationForm({
     initialValues: {
       itemId: item.id,
@@ -134,7 +145,11 @@ export function MovementFormSheet({ route }) {
             )
           }
         />
-        <BalancePreview item={item} values={form.values} />
+        <BalancePreview
+          item={item}
+          pendingChange={pendingChange}
+          values={form.values}
+        />
       </Column>
       <SuggestedTextField
         form={form}

@@ -9,7 +9,7 @@ import { useVisitsInRange } from '../../services/api/visitPlans.js';
 import { VisitCard } from './VisitCard.jsx';
 
 /** The user's own visits today. The user's role must be allowed to read visits. */
-export function TodayVisits() {
+export function TodayVisits({ isHiddenWhenEmpty }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { today } = useCalendar();
@@ -18,6 +18,9 @@ export function TodayVisits() {
     today,
     useCurrentUser().id,
   );
+  if (isHiddenWhenEmpty && visits.length === 0) {
+    return null;
+  }
   return (
     <TitledSection
       title={t('visits.today')}
