@@ -25,7 +25,10 @@ function spawnDevCommand() {
 async function openPhone(browser, login) {
   const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  await page.goto(`http://${HOST}:${getPreviewPort(PORT_OFFSET)}/phone.html`);
+  // The first load compiles every library, so only the test's timeout limits it.
+  await page.goto(`http://${HOST}:${getPreviewPort(PORT_OFFSET)}/phone.html`, {
+    timeout: 0,
+  });
   const phone = createPhoneDriver(page);
   await phone.signIn(login);
   await phone.waitUntilSynced();

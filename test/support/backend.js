@@ -17,11 +17,16 @@ if (!FIRESTORE_EMULATOR_HOST || !FIREBASE_AUTH_EMULATOR_HOST) {
 
 export const adminServices = createAdminServices({ projectId: PROJECT_ID });
 
+// A render can block the event loop for longer than an emulator keeps an idle connection open.
+const CONNECTION_HEADERS = { Connection: 'close' };
 const MAX_ERASE_ATTEMPT_COUNT = 30;
 
 // An erase fails while a transaction that the previous test abandoned still holds its locks.
 async function sendDeleteRequest(url, attemptNumber = 1) {
-  const response = await fetch(url, { method: 'DELETE' });
+  const response = await fetch(url, {
+    method: 'DELETE',
+    headers: CONNECTION_HEADERS,
+  });
   if (response.ok) {
     return;
   }
@@ -76,6 +81,7 @@ export function fetchFunction(
   return fetch(getFunctionUrl(getClientSettings(), path), {
     ...requestOptions,
     headers: {
+      ...CONNECTION_HEADERS,
       ...headers,
       ...(bearerToken && { Authorization: `Bearer ${bearerToken}` }),
     },
