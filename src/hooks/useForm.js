@@ -1,5 +1,6 @@
 import { getIn, useFormik } from 'formik';
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { validateValues } from '#domain/validation.js';
 import { describeIssue } from '../utils/describeError.js';
 import { useAsyncAction } from './useAsyncAction.js';
@@ -27,7 +28,8 @@ export function useForm({
     validateOnBlur: false,
   });
   const { runAction, runningAction, error, clearError } = useAsyncAction();
-  const [isSubmitAttempted, setIsSubmitAttempted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
+  const isSubmitAttempted = submitCount > 0;
   const renderedFieldNames = useRef(new Set()).current;
 
   const { values: payload, fieldIssues: schemaIssues } = validateValues(
@@ -66,12 +68,14 @@ export function useForm({
   }
 
   async function submitForm(submitOptions = {}) {
-    setIsSubmitAttempted(true);
+    // On a small screen, the keyboard leaves no room for errors.
+    Keyboard.dismiss();
     if (fieldIssues.length === 0 || submitOptions.skipsValidation) {
       await runAction(submitOptions.name ?? 'submit', () =>
         onSubmit(payload, submitOptions),
       );
     }
+    setSubmitCount(count => count + 1);
   }
 
   return {
@@ -80,6 +84,8 @@ export function useForm({
     isDirty: formik.dirty,
     // The `name` in the options of the running submission, `submit` by default, or null.
     runningAction,
+    // The number of finished submit attempts, including invalid ones.
+    submitCount,
     hasFieldErrors:
       (isSubmitAttempted && fieldIssues.length > 0) ||
       serverFieldIssue !== null,

@@ -5,6 +5,7 @@ import { AppText } from '../AppText.jsx';
 import { Icon } from '../Icon.jsx';
 import { Column, Row } from '../layout/Stack.jsx';
 import { Touchable } from '../Touchable.jsx';
+import { useFieldRegistration } from './FormScrollView.jsx';
 
 export function FieldError({ error }) {
   const styles = useStyles();
@@ -22,9 +23,10 @@ export function FieldError({ error }) {
 }
 
 /** A label above `children`, and `error`, or else `hint`, below them. */
-export function FieldLayout({ label, hint, error, children }) {
+export function FieldLayout({ label, hint, error, isFocused, children }) {
+  const viewRef = useFieldRegistration({ hasError: Boolean(error), isFocused });
   return (
-    <Column gap="xs">
+    <Column ref={viewRef} gap="xs">
       {Boolean(label) && <AppText variant="label">{label}</AppText>}
       {children}
       <FieldError error={error} />

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { createThemedStyles, SPACING } from '../../theme/index.js';
 import { Button } from '../Button.jsx';
 import { ConfirmationDialog } from '../feedback/Dialog.jsx';
 import { ActionBar } from '../layout/ActionBar.jsx';
 import { BottomSheet } from '../layout/BottomSheet.jsx';
 import { ScreenHeader } from '../layout/ScreenHeader.jsx';
+import { FormScrollView } from './FormScrollView.jsx';
 import { InputSequence } from './InputSequence.jsx';
 
 /**
@@ -27,16 +28,15 @@ function FormBody({
   const styles = useStyles();
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.fields, isSheet && styles.sheetFields]}
+      <FormScrollView
+        submitCount={form.submitCount}
+        contentStyle={[styles.fields, isSheet && styles.sheetFields]}
       >
         <InputSequence>{children}</InputSequence>
-      </ScrollView>
+      </FormScrollView>
       <ActionBar
         error={form.submitError}
         hint={disabledReason || (form.hasFieldErrors && t('common.fixFields'))}
-        hasBorder={!isSheet}
       >
         {secondaryAction}
         <Button
@@ -96,5 +96,5 @@ export function FormSheet({ title, ...bodyProps }) {
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   fields: { gap: SPACING.lg, padding: SPACING.lg },
-  sheetFields: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  sheetFields: { paddingTop: SPACING.xs },
 }));

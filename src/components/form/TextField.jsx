@@ -30,7 +30,7 @@ export function TextField({
   }
 
   return (
-    <FieldLayout label={label} hint={hint} error={error}>
+    <FieldLayout label={label} hint={hint} error={error} isFocused={isFocused}>
       <FieldOutline isFocused={isFocused} hasError={Boolean(error)}>
         {icon && <Icon icon={icon} />}
         <BaseTextInput

@@ -1,6 +1,7 @@
 import InfoIcon from 'lucide-react-native/icons/info';
 import { Children } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { createThemedStyles, SPACING } from '../../theme/index.js';
 import { AppText } from '../AppText.jsx';
 import { ButtonRow } from '../Button.jsx';
@@ -9,21 +10,19 @@ import { Icon } from '../Icon.jsx';
 import { Column, Row } from './Stack.jsx';
 
 /** Buttons pinned at the bottom, below `error` and a `hint` that says why one is disabled. */
-export function ActionBar({ hint, error, hasBorder = true, children }) {
+export function ActionBar({ hint, error, children }) {
   const styles = useStyles();
-  const paddingBottom = Math.max(
-    useSafeAreaInsets().bottom + SPACING.xs,
-    SPACING.md,
-  );
+  const insets = useSafeAreaInsets();
+  // The keyboard covers the bottom inset.
+  const paddingBottom = useIsKeyboardVisible()
+    ? SPACING.sm
+    : Math.max(insets.bottom + SPACING.xs, SPACING.md);
   const hasButtons = Children.toArray(children).length > 0;
   if (!hasButtons && !hint && !error) {
     return null;
   }
   return (
-    <Column
-      gap="sm"
-      style={[styles.bar, hasBorder && styles.border, { paddingBottom }]}
-    >
+    <Column gap="sm" style={[styles.bar, { paddingBottom }]}>
       <ErrorNotice error={error} />
       {Boolean(hint) && (
         <Row justify="center">
@@ -46,8 +45,9 @@ const useStyles = createThemedStyles(colors => ({
   bar: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  border: { borderTopWidth: 1, borderColor: colors.divider },
   hint: { flexShrink: 1 },
 }));

@@ -8,7 +8,7 @@ import { parseQuantityText } from '#domain/schemas/decimalFields.js';
 import { useItemAvailability } from '../../services/api/commitments.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import { Button } from '../Button.jsx';
-import { FieldError } from '../form/FieldFrame.jsx';
+import { FieldLayout } from '../form/FieldFrame.jsx';
 import { TitledSection } from '../TitledSection.jsx';
 import { describeFreeStock, ShortfallNotice } from './FreeStock.jsx';
 import { ItemSheet } from './ItemSheet.jsx';
@@ -64,14 +64,15 @@ export function LinesField({ form }) {
           )}
         />
       ))}
-      <Button
-        label={t('lines.add')}
-        icon={PlusIcon}
-        variant="tonal"
-        isDisabled={lines.length >= MAX_LINE_COUNT}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <FieldError error={error} />
+      <FieldLayout error={error}>
+        <Button
+          label={t('lines.add')}
+          icon={PlusIcon}
+          variant="tonal"
+          isDisabled={lines.length >= MAX_LINE_COUNT}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </FieldLayout>
       {isSheetOpen && (
         <ItemSheet
           excludedLines={lines}

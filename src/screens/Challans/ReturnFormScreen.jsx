@@ -7,7 +7,7 @@ import { getReturnableLines } from '#domain/requests.js';
 import { recordReturnSchema } from '#domain/schemas/challans.js';
 import { Avatar } from '../../components/Avatar.jsx';
 import { ListCard } from '../../components/Card.jsx';
-import { FieldError } from '../../components/form/FieldFrame.jsx';
+import { FieldLayout } from '../../components/form/FieldFrame.jsx';
 import { FormScreen } from '../../components/form/FormLayout.jsx';
 import { SuggestedTextField } from '../../components/form/SuggestedTextField.jsx';
 import { getLineInputValues } from '../../components/lines/getLineInputValues.js';
@@ -60,7 +60,7 @@ function ReturnLinesField({ form, returnableLines }) {
       }}
     >
       {returnableLines.map(renderLine)}
-      <FieldError error={error} />
+      <FieldLayout error={error} />
     </TitledSection>
   );
 }

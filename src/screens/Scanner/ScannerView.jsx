@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import CameraOffIcon from 'lucide-react-native/icons/camera-off';
 import FlashlightIcon from 'lucide-react-native/icons/flashlight';
 import XIcon from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -13,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText.jsx';
 import { Notice } from '../../components/feedback/Notice.jsx';
 import { PermissionNotice } from '../../components/feedback/PermissionNotice.jsx';
+import { Icon } from '../../components/Icon.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
 import { Column, Row } from '../../components/layout/Stack.jsx';
 import { useServices } from '../../hooks/useServices.js';
@@ -94,6 +96,14 @@ export function ScannerView({ title, submitLabel, onScan, children }) {
             </View>
           </>
         )}
+        {['denied', 'failed'].includes(status) && (
+          <Icon
+            icon={CameraOffIcon}
+            color="onMedia"
+            size={64}
+            strokeWidth={1.25}
+          />
+        )}
       </Column>
       <Column
         gap="md"
@@ -145,7 +155,11 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.mediaScrim,
   },
+  // Above the keyboard, the top of the panel is clipped and the manual entry stays visible.
   panel: {
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
     padding: SPACING.lg,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
