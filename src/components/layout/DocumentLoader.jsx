@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import TrashIcon from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDocument } from '../../services/api/documents.js';
@@ -18,8 +19,16 @@ export function DocumentLoader({ collectionName, id, title, children }) {
     collectionName,
     id,
   );
-  if (document) {
-    return children(document);
+  const isFocused = useIsFocused();
+  const [lastDocument, setLastDocument] = useState(document);
+  if (document && document !== lastDocument) {
+    setLastDocument(document);
+  }
+
+  // A deleted document leaves the cache before its screen has closed.
+  const isRetained = lastDocument?.id === id && (isLoading || !isFocused);
+  if (document || isRetained) {
+    return children(document ?? lastDocument);
   }
   return (
     <View style={styles.screen}>
