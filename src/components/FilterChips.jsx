@@ -28,6 +28,9 @@ export function FilterChips({ listFilter }) {
       </ChipRow>
     );
   }
+  if (options.every(option => option.records.length === 0)) {
+    return null;
+  }
   return (
     <ChipRow>
       {options

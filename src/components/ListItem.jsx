@@ -28,6 +28,9 @@ export function ListItem({
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
   const badge = status ? <RecordBadge status={status} /> : null;
+  // The title needs the first line's width when it already shares it.
+  const isBadgeBelow =
+    Boolean(subtitle) && Boolean(value || (leading && !trailing));
   const caption = valueCaption ? (
     <AppText variant="bodySmall" color={valueCaptionColor} isNumeric>
       {valueCaption}
@@ -43,19 +46,18 @@ export function ListItem({
         {leading}
         <Column isFlexible>
           <Row align="flex-start">
-            <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>
+            <AppText variant="bodyStrong" numberOfLines={3} style={styles.text}>
               {title}
             </AppText>
-            {value ? (
+            {Boolean(value) && (
               <AppText variant="bodyStrong" isNumeric>
                 {value}
               </AppText>
-            ) : (
-              badge
             )}
+            {!isBadgeBelow && badge}
           </Row>
           {Boolean(subtitle) && (
-            <Row>
+            <Row align={badge ? 'center' : 'flex-start'}>
               <AppText
                 variant="bodySmall"
                 color="textTertiary"
@@ -64,7 +66,7 @@ export function ListItem({
               >
                 {subtitle}
               </AppText>
-              {(value && badge) || caption}
+              {(isBadgeBelow && badge) || caption}
             </Row>
           )}
         </Column>

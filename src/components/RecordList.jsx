@@ -21,7 +21,7 @@ function RowSeparator() {
 }
 
 /** A skeleton, or the reason why loading has stopped: `error`, or else that of the first sync. */
-export function LoadingState({ error, onRetry, rowCount }) {
+export function LoadingState({ error, onRetry, rowCount, skeleton }) {
   const syncError = useSyncState(state =>
     state.isInitialSyncComplete ? null : state.error,
   );
@@ -30,7 +30,7 @@ export function LoadingState({ error, onRetry, rowCount }) {
   return loadError ? (
     <LoadFailure error={loadError} onRetry={onRetry ?? restartSync} />
   ) : (
-    <ListSkeleton rowCount={rowCount} />
+    (skeleton ?? <ListSkeleton rowCount={rowCount} />)
   );
 }
 

@@ -28,7 +28,9 @@ export function SegmentedControl({ options, value, onChange }) {
               variant="label"
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.15}
+              style={styles.label}
             >
               {option.label}
             </AppText>
@@ -49,6 +51,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   segment: {
     flexGrow: 1,
+    flexShrink: 1,
     minWidth: 48,
     minHeight: 40,
     flexDirection: 'row',
@@ -58,5 +61,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.control,
   },
+  label: { flexShrink: 1 },
   selectedSegment: { backgroundColor: colors.surface },
 }));

@@ -3,6 +3,7 @@ import XIcon from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCalendar } from '../hooks/useCalendar.js';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen.js';
 import { useUserName } from '../services/api/users.js';
 import { createThemedStyles, RADII, SPACING } from '../theme/index.js';
 import { AppText } from './AppText.jsx';
@@ -22,6 +23,7 @@ function TimelineEvent({ event, isLast }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatInstant } = useCalendar();
+  const isNarrow = useIsNarrowScreen();
   const userName = useUserName(event.byUser);
   const isNegative = NEGATIVE_EVENT_TYPES.includes(event.type);
   return (
@@ -42,18 +44,23 @@ function TimelineEvent({ event, isLast }) {
         </View>
         {!isLast && <View style={styles.connector} />}
       </Column>
-      <AppText
-        variant="label"
-        style={[styles.text, !isLast && styles.spacedText]}
+      <View
+        style={[
+          styles.text,
+          !isNarrow && styles.singleLine,
+          !isLast && styles.spacedText,
+        ]}
       >
-        {t(`events.${event.type}`)}{' '}
-        <AppText variant="bodySmall" color="textTertiary">
-          {t('common.byUser', { userName })}
+        <AppText variant="label" style={styles.description}>
+          {t(`events.${event.type}`)}{' '}
+          <AppText variant="bodySmall" color="textTertiary">
+            {t('common.byUser', { userName })}
+          </AppText>
         </AppText>
-      </AppText>
-      <AppText variant="caption" color="textTertiary" style={styles.time}>
-        {formatInstant(event.at)}
-      </AppText>
+        <AppText variant="caption" color="textTertiary" style={styles.time}>
+          {formatInstant(event.at)}
+        </AppText>
+      </View>
     </Row>
   );
 }
@@ -98,6 +105,12 @@ const useStyles = createThemedStyles(colors => ({
   pendingMarker: { borderWidth: 2, borderColor: colors.inputBorder },
   connector: { flex: 1, width: 2, backgroundColor: colors.divider },
   text: { flex: 1 },
+  singleLine: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+  description: { flexShrink: 1 },
   spacedText: { paddingBottom: SPACING.lg },
   time: { paddingTop: 2 },
 }));

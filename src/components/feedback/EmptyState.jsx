@@ -1,4 +1,5 @@
 import CloudAlertIcon from 'lucide-react-native/icons/cloud-alert';
+import CloudOffIcon from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/index.js';
@@ -22,7 +23,11 @@ export function EmptyState({ icon, tone = 'info', title, message, action }) {
           {message}
         </AppText>
       </Column>
-      {action && <Button variant="tonal" {...action} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button variant="tonal" {...action} />
+        </Column>
+      )}
     </Card>
   );
 }
@@ -40,10 +45,11 @@ export function EmptySection({ message }) {
 
 export function LoadFailure({ error, onRetry }) {
   const { t } = useTranslation();
+  const isOffline = error.details?.reason === 'no_connection';
   return (
     <EmptyState
-      icon={CloudAlertIcon}
-      tone="critical"
+      icon={isOffline ? CloudOffIcon : CloudAlertIcon}
+      tone={isOffline ? 'neutral' : 'critical'}
       title={t('common.loadFailed')}
       message={describeError(error)}
       action={{ label: t('common.retry'), onPress: onRetry }}
@@ -57,5 +63,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.xxl,
   },
+  action: { minWidth: 160 },
   text: { alignSelf: 'stretch' },
 });

@@ -4,6 +4,7 @@ import { subtractQuantities } from '#domain/quantity.js';
 import { describeError } from '../../utils/describeError.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import { DetailRow } from '../DetailRow.jsx';
+import { Column } from '../layout/Stack.jsx';
 import { Notice } from './Notice.jsx';
 
 function InsufficientStockNotice({
@@ -23,14 +24,16 @@ function InsufficientStockNotice({
   ];
   return (
     <Notice tone="critical" title={t('stock.shortfall.title')}>
-      {figures.map(([label, qty]) => (
-        <DetailRow
-          key={label}
-          label={label}
-          value={formatQuantity(qty, unit)}
-          color="criticalText"
-        />
-      ))}
+      <Column gap="xs">
+        {figures.map(([label, qty]) => (
+          <DetailRow
+            key={label}
+            label={label}
+            value={formatQuantity(qty, unit)}
+            color="criticalText"
+          />
+        ))}
+      </Column>
     </Notice>
   );
 }

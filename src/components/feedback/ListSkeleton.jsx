@@ -4,9 +4,9 @@ import { createThemedStyles, RADII } from '../../theme/index.js';
 import { Card } from '../Card.jsx';
 import { Column, Row } from '../layout/Stack.jsx';
 
-export function ListSkeleton({ rowCount = 7 }) {
+/** Announces its `children`, which are SkeletonCards, as one loading indicator. */
+export function Skeleton({ children }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <Column
       gap="sm"
@@ -14,16 +14,31 @@ export function ListSkeleton({ rowCount = 7 }) {
       role="progressbar"
       aria-label={t('common.loading')}
     >
-      {Array.from({ length: rowCount }, (_, rowIndex) => (
-        <Card key={rowIndex} gap="md">
-          <Row justify="space-between">
-            <View style={[styles.bar, styles.title]} />
-            <View style={[styles.bar, styles.value]} />
-          </Row>
-          <View style={[styles.bar, styles.subtitle]} />
-        </Card>
-      ))}
+      {children}
     </Column>
+  );
+}
+
+export function SkeletonCard({ style }) {
+  const styles = useStyles();
+  return (
+    <Card gap="md" style={style}>
+      <Row justify="space-between">
+        <View style={[styles.bar, styles.title]} />
+        <View style={[styles.bar, styles.value]} />
+      </Row>
+      <View style={[styles.bar, styles.subtitle]} />
+    </Card>
+  );
+}
+
+export function ListSkeleton({ rowCount = 7 }) {
+  return (
+    <Skeleton>
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <SkeletonCard key={rowIndex} />
+      ))}
+    </Skeleton>
   );
 }
 

@@ -38,15 +38,17 @@ export function Notice({
       ]}
     >
       <Icon icon={icon} color={color} />
-      <Column gap="xs" isFlexible>
-        <AppText variant="label" color={color}>
-          {title}
-        </AppText>
-        {Boolean(message) && (
-          <AppText variant="bodySmall" color={color}>
-            {message}
+      <Column gap="sm" isFlexible>
+        <Column>
+          <AppText variant="label" color={color}>
+            {title}
           </AppText>
-        )}
+          {Boolean(message) && (
+            <AppText variant="bodySmall" color={color}>
+              {message}
+            </AppText>
+          )}
+        </Column>
         {children}
       </Column>
     </Row>

@@ -4,8 +4,8 @@ import Toast from 'react-native-toast-message';
 import { OVERLAY_SHADOW, RADII } from '../../theme/index.js';
 import { Notice } from './Notice.jsx';
 
-// Clears the tab bar and the action bar.
-const BOTTOM_OFFSET = 84;
+// Clears the tab bar and an action bar with its hint.
+const BOTTOM_OFFSET = 112;
 
 const TOAST_RENDERERS = {
   notice: ({ text1, props }) => (

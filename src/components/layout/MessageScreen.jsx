@@ -33,7 +33,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-    padding: SPACING.xxl,
+    padding: SPACING.xl,
   },
   actions: { padding: SPACING.xl },
 }));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useUploadProgress } from '../../services/api/draftPhotos.js';
 import { createThemedStyles, RADII, SPACING } from '../../theme/index.js';
+import { AppText } from '../AppText.jsx';
 import { Badge } from '../Badge.jsx';
 import { ProgressBar } from '../feedback/ProgressBar.jsx';
 import { IconButton } from '../IconButton.jsx';
@@ -14,9 +15,15 @@ import { PhotoViewer } from './PhotoViewer.jsx';
 
 function UploadStatus({ photo }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const progress = useUploadProgress(photo.id);
   return photo.isUploading ? (
-    <ProgressBar progress={progress} label={t('photos.uploading')} />
+    <View style={styles.progress}>
+      <AppText variant="caption" numberOfLines={1}>
+        {t('photos.sending')}
+      </AppText>
+      <ProgressBar progress={progress} label={t('photos.uploading')} />
+    </View>
   ) : (
     <Row>
       <Badge
@@ -77,6 +84,12 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceMuted,
+  },
+  progress: {
+    gap: 2,
+    padding: 6,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surface,
   },
   removeButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 }));

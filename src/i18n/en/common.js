@@ -130,6 +130,7 @@ export default {
     take: 'Take photo',
     choose: 'From gallery',
     close: 'Close photo',
+    sending: 'Sending…',
     uploading: 'Uploading photo',
     loadFailed: 'Not loaded. Tap to retry.',
     cameraDenied: 'Camera access is off',

@@ -54,6 +54,8 @@ export default {
   },
   schedule: {
     title: 'Schedule',
+    emptyTitle: 'No deliveries on this day',
+    emptyMessage: 'An approved request appears here once it has a slot.',
     freeSlot: 'Free slot',
     unscheduled: 'Unscheduled',
     approvedCount: '{{count}} approved',

@@ -4,6 +4,7 @@ import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import InfoIcon from 'lucide-react-native/icons/info';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { formatDecimal } from '#domain/numberFormat.js';
 import { AppText } from '../../components/AppText.jsx';
 import { Badge } from '../../components/Badge.jsx';
 import { Icon } from '../../components/Icon.jsx';
@@ -52,6 +53,19 @@ function useCardCaption({ oldestAt }) {
     : t('dashboard.waitingDays', { count: dayCount });
 }
 
+function CardCount({ count, ...textProps }) {
+  return (
+    <AppText
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1}
+      {...textProps}
+    >
+      {formatDecimal(String(count))}
+    </AppText>
+  );
+}
+
 function PrimaryCard({ card }) {
   const styles = useStyles();
   const { title, badgeProps, touchableProps } = useCardContent(card);
@@ -66,13 +80,11 @@ function PrimaryCard({ card }) {
         <Badge {...badgeProps} color="onPrimary" background="primaryPressed" />
       </Row>
       <Column>
-        <AppText
+        <CardCount
+          count={card.count}
           variant="displayLarge"
           color="onPrimary"
-          maxFontSizeMultiplier={1}
-        >
-          {card.count}
-        </AppText>
+        />
         <AppText variant="bodyStrong" color="onPrimary">
           {title}
         </AppText>
@@ -93,9 +105,7 @@ function SecondaryCard({ card, style }) {
   return (
     <Touchable style={[styles.secondaryCard, style]} {...touchableProps}>
       <Row gap={null} justify="space-between" isWrapping>
-        <AppText variant="display" maxFontSizeMultiplier={1}>
-          {card.count}
-        </AppText>
+        <CardCount count={card.count} variant="display" />
         <Badge {...badgeProps} />
       </Row>
       <AppText variant="label" color="textSecondary">
@@ -105,40 +115,59 @@ function SecondaryCard({ card, style }) {
   );
 }
 
+function FullWidthCard({ card }) {
+  const styles = useStyles();
+  const { title, badgeProps, touchableProps } = useCardContent(card);
+  return (
+    <Touchable
+      style={[styles.secondaryCard, styles.fullWidthCard]}
+      {...touchableProps}
+    >
+      <CardCount count={card.count} variant="display" />
+      <AppText variant="label" color="textSecondary" style={styles.title}>
+        {title}
+      </AppText>
+      <Badge {...badgeProps} />
+    </Touchable>
+  );
+}
+
 /** The first card is large, the next two stand beside it, and the rest wrap below in pairs. */
 export function DecisionPointGrid({ cards: [primaryCard, ...otherCards] }) {
   const styles = useStyles();
-  // One card alone would be stretched to the first card's height, so it goes below.
-  const sideCardCount = otherCards.length >= 2 ? 2 : 0;
+  const unpairedCard = otherCards.length % 2 === 1 ? otherCards.at(-1) : null;
+  const pairedCards = otherCards.filter(card => card !== unpairedCard);
   return (
     <Row align="stretch" isWrapping>
       <PrimaryCard card={primaryCard} />
-      {sideCardCount > 0 && (
+      {pairedCards.length > 0 && (
         <Column gap="sm" style={styles.narrowColumn}>
-          {otherCards.slice(0, sideCardCount).map(card => (
+          {pairedCards.slice(0, 2).map(card => (
             <SecondaryCard key={card.id} card={card} />
           ))}
         </Column>
       )}
-      {otherCards.slice(sideCardCount).map((card, index) => (
+      {pairedCards.slice(2).map((card, index) => (
         <SecondaryCard
           key={card.id}
           card={card}
           style={index % 2 === 0 ? styles.wideColumn : styles.narrowColumn}
         />
       ))}
+      {unpairedCard && <FullWidthCard card={unpairedCard} />}
     </Row>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  wideColumn: { flexGrow: 1, flexBasis: '53%' },
-  narrowColumn: { flexGrow: 1, flexBasis: '42%' },
+  wideColumn: { flexGrow: 1, flexBasis: '52%' },
+  narrowColumn: { flexGrow: 1, flexBasis: '43%' },
   primaryCard: {
     minHeight: 184,
     justifyContent: 'space-between',
     gap: SPACING.lg,
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.lg,
     borderRadius: RADII.card,
     backgroundColor: colors.primary,
   },
@@ -146,10 +175,17 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     minHeight: 88,
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    padding: SPACING.md,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
+  fullWidthCard: {
+    flexBasis: '100%',
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  title: { flex: 1 },
   caption: { flexShrink: 1 },
 }));

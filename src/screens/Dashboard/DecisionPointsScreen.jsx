@@ -16,6 +16,7 @@ import { UnfinishedQc } from '../Qc/UnfinishedQc.jsx';
 import { TodayVisits } from '../Visits/TodayVisits.jsx';
 import { getOrderedCards } from './decisionPointCards.js';
 import { DecisionPointGrid } from './DecisionPointGrid.jsx';
+import { DecisionPointSkeleton } from './DecisionPointSkeleton.jsx';
 import { RoleShortcuts } from './RoleShortcuts.jsx';
 import { TodayDeliveries } from './TodayDeliveries.jsx';
 
@@ -28,7 +29,7 @@ function getDayPeriod(hour) {
 
 function useUpdateCaption(decisionPoints) {
   const { t } = useTranslation();
-  const { today, timeZone, formatTime, formatInstant } = useCalendar();
+  const { today, timeZone, formatTime, formatCalendarDate } = useCalendar();
   const countedAt = decisionPoints
     .map(decisionPoint => decisionPoint.countedAt)
     .sort()
@@ -36,9 +37,10 @@ function useUpdateCaption(decisionPoints) {
   if (!countedAt) {
     return null;
   }
-  return getDateInZone(countedAt, timeZone) === today
-    ? t('dashboard.updated', { time: formatTime(countedAt) })
-    : formatInstant(countedAt);
+  const date = getDateInZone(countedAt, timeZone);
+  return t('dashboard.updated', {
+    time: date === today ? formatTime(countedAt) : formatCalendarDate(date),
+  });
 }
 
 function DecisionPointSection({ onOpenRequests }) {
@@ -50,7 +52,7 @@ function DecisionPointSection({ onOpenRequests }) {
       title={t('dashboard.needsAttention')}
       caption={useUpdateCaption(documents)}
     >
-      {isLoading && <LoadingState rowCount={3} />}
+      {isLoading && <LoadingState skeleton={<DecisionPointSkeleton />} />}
       {cards.length > 0 && <DecisionPointGrid cards={cards} />}
       {!isLoading && cards.length === 0 && (
         <EmptyState

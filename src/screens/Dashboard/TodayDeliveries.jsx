@@ -11,10 +11,11 @@ import { RecordBadge } from '../../components/RecordBadge.jsx';
 import { LoadingState } from '../../components/RecordList.jsx';
 import { TitledSection } from '../../components/TitledSection.jsx';
 import { useCalendar } from '../../hooks/useCalendar.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { usePartnerName } from '../../services/api/partners.js';
 import { useScheduledRequests } from '../../services/api/schedule.js';
 import { createThemedStyles, RADII, SPACING } from '../../theme/index.js';
-import { useRequestStatuses } from '../Requests/useRequestStatuses.js';
+import { useDeliveryStatus } from '../Requests/useRequestStatuses.js';
 
 const MAX_ROW_COUNT = 5;
 
@@ -22,10 +23,8 @@ const DeliveryRow = memo(function DeliveryRow({ request }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatTime } = useCalendar();
-  // A balance concerns a later delivery, and would hide the progress of this one.
-  const deliveryStatus = useRequestStatuses(request).findLast(
-    status => status !== 'balanceDue',
-  );
+  const isNarrow = useIsNarrowScreen();
+  const status = useDeliveryStatus(request);
   return (
     <ListItem
       title={usePartnerName(request.customerId)}
@@ -37,7 +36,8 @@ const DeliveryRow = memo(function DeliveryRow({ request }) {
           </AppText>
         </View>
       }
-      trailing={<RecordBadge status={deliveryStatus} />}
+      status={isNarrow && status}
+      trailing={!isNarrow && <RecordBadge status={status} />}
       onPress={() =>
         navigation.navigate('RequestDetail', { requestId: request.id })
       }

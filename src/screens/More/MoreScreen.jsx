@@ -30,8 +30,11 @@ function ProfileCard() {
         <Avatar name={name} tone="primary" size={56} />
         <Column isFlexible>
           <AppText variant="heading">{name}</AppText>
+          <AppText variant="label" color="textSecondary">
+            {t(`roles.${role}`)}
+          </AppText>
           <AppText variant="bodySmall" color="textTertiary">
-            {joinDetails(t(`roles.${role}`), email)}
+            {email}
           </AppText>
         </Column>
       </Row>

@@ -16,6 +16,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { useCollection } from '../../services/api/documents.js';
 import { useLinkedDocuments } from '../../services/api/ownedDocuments.js';
 import { useUserName } from '../../services/api/users.js';
+import { joinLines } from '../../utils/joinDetails.js';
 import {
   formatPhoneNumber,
   getCallUrl,
@@ -55,9 +56,10 @@ function ContactRow({ contact }) {
       <Column isFlexible>
         <ListItem
           title={name}
-          subtitle={[formatPhoneNumber(phone) || email, contact.designation]
-            .filter(Boolean)
-            .join('\n')}
+          subtitle={joinLines(
+            formatPhoneNumber(phone) || email,
+            contact.designation,
+          )}
           status={contact.syncStatus}
           onPress={isOwner ? openForm : undefined}
         >

@@ -18,6 +18,7 @@ import { ScreenContent } from '../../components/layout/ScreenContent.jsx';
 import { ScreenHeader } from '../../components/layout/ScreenHeader.jsx';
 import { Column, Row } from '../../components/layout/Stack.jsx';
 import { RecordBadge } from '../../components/RecordBadge.jsx';
+import { RecordTitle } from '../../components/RecordSummary.jsx';
 import { useAuthorization } from '../../hooks/useAuthorization.js';
 import { useOperationAction } from '../../hooks/useOperationAction.js';
 import { useUserName } from '../../services/api/users.js';
@@ -36,7 +37,7 @@ function PartnerSummary({ partner }) {
       <Row gap="md">
         <Avatar name={partner.name} tone="primary" size={56} />
         <Column isFlexible>
-          <AppText variant="title">{partner.name}</AppText>
+          <RecordTitle title={partner.name} />
           <Row isWrapping>
             <AppText variant="bodySmall" color="textTertiary">
               {getCountryName(partner.country)}

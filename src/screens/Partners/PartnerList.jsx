@@ -13,7 +13,7 @@ import { useSearch } from '../../hooks/useSearch.js';
 import { useCollection } from '../../services/api/documents.js';
 import { usePartners } from '../../services/api/partners.js';
 import { getCountryName } from '../../utils/countryNames.js';
-import { joinDetails } from '../../utils/joinDetails.js';
+import { joinDetails, joinLines } from '../../utils/joinDetails.js';
 import { formatPhoneNumber } from './contactAddresses.js';
 import { createPartnerSearch, findMatchingContact } from './partnerSearch.js';
 
@@ -31,7 +31,10 @@ const PartnerRow = memo(function PartnerRow({ partner, matchingContact }) {
       title={partner.name}
       subtitle={
         matchingContact
-          ? `${matchingContact.name}\n${formatPhoneNumber(matchingContact.phone)}`.trim()
+          ? joinLines(
+              matchingContact.name,
+              formatPhoneNumber(matchingContact.phone),
+            )
           : joinDetails(getCountryName(partner.country), partner.paymentTerms)
       }
       status={partner.syncStatus}

@@ -16,3 +16,10 @@ export function useRequestStatuses(request) {
     request.syncStatus,
   ].filter(Boolean);
 }
+
+/** Returns the status in a day's deliveries. A balance concerns a later delivery, so it is omitted. */
+export function useDeliveryStatus(request) {
+  return useRequestStatuses(request).findLast(
+    status => status !== 'balanceDue',
+  );
+}

@@ -1,7 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { formatDateWithPattern } from '#domain/time.js';
+import { EmptyState } from '../../components/feedback/EmptyState.jsx';
 import { ScreenContent } from '../../components/layout/ScreenContent.jsx';
 import { TabHeader } from '../../components/layout/ScreenHeader.jsx';
 import { LinkButton } from '../../components/LinkButton.jsx';
@@ -14,6 +17,7 @@ import { UnscheduledRequests } from './UnscheduledRequests.jsx';
 import { WeekStrip } from './WeekStrip.jsx';
 
 export function DaySchedule({ title, segmentedControl }) {
+  const { t } = useTranslation();
   const { today } = useCalendar();
   const navigation = useNavigation();
   // A route parameter, so that a link to the schedule opens today.
@@ -37,10 +41,14 @@ export function DaySchedule({ title, segmentedControl }) {
         <WeekStrip selectedDate={date} onSelect={setDate} />
       </TabHeader>
       <ScreenContent>
-        {isLoading ? (
-          <LoadingState />
-        ) : (
-          <SlotList date={date} requests={requests} />
+        {isLoading && <LoadingState />}
+        {requests.length > 0 && <SlotList date={date} requests={requests} />}
+        {!isLoading && requests.length === 0 && (
+          <EmptyState
+            icon={CalendarIcon}
+            title={t('schedule.emptyTitle')}
+            message={t('schedule.emptyMessage')}
+          />
         )}
         <UnscheduledRequests date={date} />
       </ScreenContent>

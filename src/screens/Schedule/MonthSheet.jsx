@@ -33,6 +33,7 @@ function getCalendarTheme(colors) {
     selectedDayBackgroundColor: colors.primary,
     selectedDayTextColor: colors.onPrimary,
     dotColor: colors.primary,
+    disabledDotColor: colors.textTertiary,
     selectedDotColor: colors.onPrimary,
     textMonthFontFamily: FONT_FAMILIES.semiBold,
     textDayFontFamily: FONT_FAMILIES.regular,

@@ -24,7 +24,7 @@ import {
   TOUCH_TARGET_SIZE,
 } from '../../theme/index.js';
 import { joinDetails } from '../../utils/joinDetails.js';
-import { useRequestStatuses } from '../Requests/useRequestStatuses.js';
+import { useDeliveryStatus } from '../Requests/useRequestStatuses.js';
 import { formatHour } from './formatHour.js';
 
 /** `onDrag` and `onDrop` get the distance from the top of the parent view to the entry's centre. */
@@ -71,7 +71,7 @@ export function ScheduleEntry({
   const styles = useStyles();
   const navigation = useNavigation();
   const customerName = usePartnerName(request.customerId);
-  const status = useRequestStatuses(request).at(-1);
+  const status = useDeliveryStatus(request);
   const { gesture, dragStyle, handleLayout } = useVerticalDrag({
     onDrag,
     onDrop,

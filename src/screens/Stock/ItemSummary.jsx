@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isNegativeQuantity } from '#domain/quantity.js';
 import { AppText } from '../../components/AppText.jsx';
 import { Card, Divider } from '../../components/Card.jsx';
 import { Column, Row } from '../../components/layout/Stack.jsx';
 import { QuantityFigures } from '../../components/lines/QuantityFigures.jsx';
 import { RecordBadge } from '../../components/RecordBadge.jsx';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { useItemAvailability } from '../../services/api/commitments.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import { getItemStatus } from './itemStatus.js';
 
-// Below this width, three five-digit quantities do not fit on one row at the title size.
-const MIN_TITLE_WINDOW_WIDTH = 390;
-
 function StockFigures({ item }) {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < MIN_TITLE_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const getAvailability = useItemAvailability();
   const availability = getAvailability(item);
   const figures = [

@@ -9,9 +9,10 @@ import { getBalanceChange } from '#domain/stock.js';
 import { Avatar } from '../../components/Avatar.jsx';
 import { ListItem } from '../../components/ListItem.jsx';
 import { useCalendar } from '../../hooks/useCalendar.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { useCachedDocument } from '../../services/api/documents.js';
 import { useUserName } from '../../services/api/users.js';
-import { joinDetails } from '../../utils/joinDetails.js';
+import { joinDetails, joinLines } from '../../utils/joinDetails.js';
 import { formatBalanceChange } from './formatBalanceChange.js';
 
 export const ICONS_BY_MOVEMENT_TYPE = {
@@ -38,6 +39,7 @@ export const MovementRow = memo(function MovementRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatInstantDate } = useCalendar();
+  const isNarrow = useIsNarrowScreen();
   const userName = useUserName(movement.byUser);
   const item = useCachedDocument(
     'stockItems',
@@ -49,17 +51,21 @@ export const MovementRow = memo(function MovementRow({
     <ListItem
       isCard={isCard}
       leading={
-        <Avatar
-          icon={ICONS_BY_MOVEMENT_TYPE[type]}
-          tone={type === 'in' ? 'success' : 'muted'}
-          size={36}
-        />
+        !isNarrow && (
+          <Avatar
+            icon={ICONS_BY_MOVEMENT_TYPE[type]}
+            tone={type === 'in' ? 'success' : 'muted'}
+            size={36}
+          />
+        )
       }
       title={reason}
-      subtitle={joinDetails(
-        formatInstantDate(movement.at),
+      subtitle={joinLines(
         item?.code,
-        reference ?? (movement.byUser && userName),
+        joinDetails(
+          formatInstantDate(movement.at),
+          reference ?? (movement.byUser && userName),
+        ),
       )}
       value={formatBalanceChange(getBalanceChange(movement), unit)}
       valueCaption={

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowUpDownIcon from 'lucide-react-native/icons/arrow-up-down';
-import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
+import ListChecksIcon from 'lucide-react-native/icons/list-checks';
 import PackageIcon from 'lucide-react-native/icons/package';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import ScanIcon from 'lucide-react-native/icons/scan-barcode';
@@ -96,7 +96,7 @@ export function StockListScreen({ navigation }) {
               <LinkButton
                 label={t('stockCount.start')}
                 aria-label={t('stockCount.title')}
-                icon={ClipboardCheckIcon}
+                icon={ListChecksIcon}
                 onPress={() => navigation.navigate('StockCount')}
               />
             )}
