@@ -5,14 +5,18 @@ import { getPreviewPort, HOST } from '../emulatorSettings.js';
 import { runScript } from '../runScript.js';
 import { TEST_LOGINS } from '../testLogins.js';
 
-// Usage, while `npm run dev` is running: npm run screenshots -- [NAME_PATTERN] [--empty]
+// Usage, while `npm run dev` is running:
+// npm run screenshots -- [NAME_PATTERN] [--empty] [--large-text]
 //
-// Each file in scenes/ exports a list of `{ name, login, isEmptyCompany?, showScreen(phone) }`.
-// `login` is a key of TEST_LOGINS, or null. A scene leaves the server's data unchanged. With
-// `--empty`, only the scenes for `npm run dev -- --empty` run.
+// Each file in scenes/ exports a list of `{ name, login, showScreen(phone) }`. `login` is a key of
+// TEST_LOGINS, or null. A scene leaves the server's data unchanged. With `--empty`, only the scenes
+// with `isEmptyCompany` run, which need `npm run dev -- --empty`. A scene with `hasKeyboard` gets the
+// viewport that an open keyboard leaves.
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const RENDER_DELAY_MS = 400;
+const KEYBOARD_HEIGHT = 300;
+const LARGE_TEXT_SCALE = 1.3;
 const VARIANTS = [
   { colorScheme: 'light', viewport: { width: 390, height: 844 } },
   { colorScheme: 'dark', viewport: { width: 390, height: 844 } },
@@ -59,12 +63,30 @@ async function getStorageState(browser, login) {
   return storageStatesByLogin[login];
 }
 
+/** Runs in the page. Tabs are skipped, because the app limits the scale of their labels. */
+function scaleText(scale) {
+  const { document, getComputedStyle } = globalThis;
+  const textStyles = [
+    ...document.querySelectorAll(':is([dir=auto], span):not([role=tab] *)'),
+  ].map(element => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { element, fontSize, lineHeight };
+  });
+  for (const { element, fontSize, lineHeight } of textStyles) {
+    element.style.fontSize = `calc(${fontSize} * ${scale})`;
+    element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+  }
+}
+
 /** Writes one picture with the page in every variant, side by side. */
-async function captureVariants(browser, page, path) {
+async function captureVariants(browser, page, path, keyboardHeight) {
   const images = [];
   for (const { colorScheme, viewport } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
-    await page.setViewportSize(viewport);
+    await page.setViewportSize({
+      ...viewport,
+      height: viewport.height - keyboardHeight,
+    });
     await page.waitForTimeout(RENDER_DELAY_MS);
     images.push(
       `<img src="data:image/png;base64,${(await page.screenshot()).toString('base64')}">`,
@@ -85,7 +107,10 @@ runScript(async ({ addCleanup }) => {
     values: options,
     positionals: [namePattern = ''],
   } = parseArgs({
-    options: { empty: { type: 'boolean', default: false } },
+    options: {
+      empty: { type: 'boolean', default: false },
+      'large-text': { type: 'boolean', default: false },
+    },
     allowPositionals: true,
   });
   const scenes = (await loadScenes()).filter(
@@ -97,8 +122,8 @@ runScript(async ({ addCleanup }) => {
   addCleanup(() => browser.close());
 
   let failureCount = 0;
-  for (const { name, login, showScreen } of scenes) {
-    const path = `${OUTPUT_DIRECTORY}/${name}.png`;
+  for (const { name, login, hasKeyboard, showScreen } of scenes) {
+    const path = `${OUTPUT_DIRECTORY}/${name}${options['large-text'] ? '-large-text' : ''}.png`;
     console.log(path);
     const phone = await openPhone(
       browser,
@@ -110,7 +135,16 @@ runScript(async ({ addCleanup }) => {
       failureCount += 1;
       console.error(`  Scene failed: ${error.message}`);
     }
-    await captureVariants(browser, phone.page, path);
+    if (options['large-text']) {
+      await phone.page.waitForTimeout(RENDER_DELAY_MS);
+      await phone.page.evaluate(scaleText, LARGE_TEXT_SCALE);
+    }
+    await captureVariants(
+      browser,
+      phone.page,
+      path,
+      hasKeyboard ? KEYBOARD_HEIGHT : 0,
+    );
     await phone.page.close();
   }
   consoleMessages.forEach(message =>

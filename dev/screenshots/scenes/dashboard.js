@@ -1,17 +1,4 @@
-/** Runs in the page. Clears all but `cardCount` cached cards, at a version that no sync replaces. */
-async function limitCachedCards(cardCount) {
-  const { storage } = globalThis.services;
-  const keys = await storage.getAllKeys();
-  const shardKey = keys.find(key => key.includes('/decisionPoints/'));
-  const cards = JSON.parse(await storage.getItem(shardKey))
-    .sort((left, right) => right.count - left.count)
-    .map((card, cardIndex) => ({
-      ...card,
-      count: cardIndex < cardCount ? card.count : 0,
-      version: Number.MAX_SAFE_INTEGER,
-    }));
-  await storage.setItem(shardKey, JSON.stringify(cards));
-}
+import { restartWithDocuments } from '../phoneStorage.js';
 
 async function waitForDashboard({ page, waitForText }) {
   await waitForText('Needs attention');
@@ -28,10 +15,14 @@ export default [
     name: `dashboard-cards-${cardCount}`,
     login: 'manager',
     async showScreen(phone) {
-      await waitForDashboard(phone);
-      await phone.setDeviceState({ isOffline: true });
-      await phone.page.evaluate(limitCachedCards, cardCount);
-      await phone.page.reload();
+      await restartWithDocuments(phone, {
+        decisionPoints: cards =>
+          cards
+            .sort((left, right) => right.count - left.count)
+            .map((card, cardIndex) =>
+              cardIndex < cardCount ? card : { ...card, count: 0 },
+            ),
+      });
       await waitForDashboard(phone);
     },
   })),

@@ -54,6 +54,23 @@ export default [
       openRecord(phone, 'Requests', /Delta Garments Submitted/),
   },
   {
+    name: 'request-approval-busy',
+    login: 'manager',
+    async showScreen(phone) {
+      await phone.page.route(/\/approveRequest$/, () => {});
+      await openRecord(phone, 'Requests', /Delta Garments Submitted/);
+      await phone.pressButton('Approve');
+    },
+  },
+  {
+    name: 'request-approval-offline',
+    login: 'manager',
+    async showScreen(phone) {
+      await openRecord(phone, 'Requests', /Delta Garments Submitted/);
+      await phone.setDeviceState({ isOffline: true });
+    },
+  },
+  {
     name: 'request-rejection',
     login: 'manager',
     async showScreen(phone) {
@@ -88,6 +105,12 @@ export default [
   {
     name: 'schedule',
     login: 'warehouse',
+    showScreen: phone => openSegment(phone, 'Schedule'),
+  },
+  {
+    name: 'schedule-empty',
+    login: 'warehouse',
+    isEmptyCompany: true,
     showScreen: phone => openSegment(phone, 'Schedule'),
   },
   {

@@ -1,3 +1,5 @@
+import { restartWithDocuments } from '../phoneStorage.js';
+
 const DRAFT = /Lanka Shirtmakers Draft/;
 const UNINSPECTED = /Lanka Shirtmakers QC pending/;
 const AWAITING_REVIEW = /Tailoring QC pending/;
@@ -91,6 +93,12 @@ export default [
     await phone.pressButton('Take photo');
     await phone.getByRole('button', 'Open settings').scrollIntoViewIfNeeded();
   }),
+  createScene('qc-uploading', 'warehouse', UNINSPECTED, async phone => {
+    await phone.page.route(/handleMediaRequest/, () => {});
+    await phone.pressButton('Record QC');
+    await phone.pressButton('Take photo');
+    await phone.page.getByText('Items to inspect').scrollIntoViewIfNeeded();
+  }),
   createScene('qc-upload-failed', 'warehouse', UNINSPECTED, async phone => {
     await phone.setDeviceState({ photoUri: 'data:text/plain,invoice' });
     await phone.pressButton('Record QC');
@@ -107,6 +115,17 @@ export default [
   createScene('qc-draft-reminder', 'warehouse', UNINSPECTED, restartWithDraft),
   createScene('qc-draft-restored', 'warehouse', UNINSPECTED, async phone => {
     await restartWithDraft(phone);
+    await phone.openRow(/Finish your QC result/);
+  }),
+  createScene('qc-changed-lines', 'warehouse', UNINSPECTED, async phone => {
+    await restartWithDraft(phone);
+    await restartWithDocuments(phone, {
+      exports: exportOrders =>
+        exportOrders.map(exportOrder => ({
+          ...exportOrder,
+          lines: exportOrder.lines.map(line => ({ ...line, qty: '750.000' })),
+        })),
+    });
     await phone.openRow(/Finish your QC result/);
   }),
   createScene('qc-rejection', 'manager', AWAITING_REVIEW, phone =>

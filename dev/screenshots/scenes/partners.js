@@ -51,8 +51,13 @@ export default [
   {
     name: 'partner-form-similar-name',
     login: 'sales',
+    showScreen: phone => openNewCustomerForm(phone, 'Delta Garment Ltd.'),
+  },
+  {
+    name: 'partner-form-invalid',
+    login: 'sales',
     async showScreen(phone) {
-      await openNewCustomerForm(phone, 'Delta Garment Ltd.');
+      await openNewCustomerForm(phone, 'Karnaphuli Denim');
       await phone.fillField('Phone', '0171');
       await phone.pressButton('Save');
     },

@@ -30,6 +30,11 @@ export default [
     phone => selectWeek(phone, -2),
     'manager',
   ),
+  createVisitScene(
+    'visit-person-filter',
+    phone => phone.pressButton('Choose a person'),
+    'manager',
+  ),
   createVisitScene('visit-week-old-offline', async phone => {
     await phone.setDeviceState({ isOffline: true });
     await selectWeek(phone, -120);
