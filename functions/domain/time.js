@@ -3,6 +3,7 @@ import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-ran
 // A date is a `YYYY-MM-DD` string and an instant is a UTC ISO string; both sort as text.
 export const DEFAULT_TIME_ZONE = 'Asia/Dhaka';
 const DATE_FORMAT = 'YYYY-MM-DD';
+const HOUR_MS = 3_600_000;
 
 export function isValidDate(text) {
   return moment.utc(text, DATE_FORMAT, true).isValid();
@@ -45,7 +46,9 @@ export function addDays(date, dayCount) {
 }
 
 export function addHours(instant, hourCount) {
-  return moment.utc(new Date(instant)).add(hourCount, 'hours').toISOString();
+  return new Date(
+    new Date(instant).getTime() + hourCount * HOUR_MS,
+  ).toISOString();
 }
 
 /** Returns the seven dates of the week that contains `date`, from Sunday. */

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchXIcon from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +12,8 @@ import { SyncRefreshControl } from './layout/SyncRefreshControl.jsx';
 
 // Anchoring to the visible row would hide a row that is inserted first, or a new search result.
 const DISABLED_SCROLL_ANCHORING = { disabled: true };
+// FlashList computes a layout for every element of `data`, so `data` grows as the user scrolls.
+const PAGE_SIZE = 300;
 
 function getRecordId(record) {
   return record.id;
@@ -92,9 +95,17 @@ export function RecordList({
   ...placeholderProps
 }) {
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const rows = useMemo(() => records.slice(0, rowLimit), [records, rowLimit]);
   return (
     <FlashList
-      data={records}
+      data={rows}
+      onEndReached={
+        records.length > rowLimit
+          ? () => setRowLimit(rowLimit + PAGE_SIZE)
+          : null
+      }
+      onEndReachedThreshold={3}
       renderItem={renderItem}
       keyExtractor={getRecordId}
       ItemSeparatorComponent={RowSeparator}

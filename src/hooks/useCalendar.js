@@ -10,6 +10,24 @@ import {
 import { useCompany } from '../services/api/appConfig.js';
 import { getCurrentMinute, subscribeToClock } from '../store/clockStore.js';
 
+let lastConversion = {};
+
+// Every row reads this on every render, and a time zone conversion is slow.
+function getToday(timeZone) {
+  const minute = getCurrentMinute();
+  if (
+    minute !== lastConversion.minute ||
+    timeZone !== lastConversion.timeZone
+  ) {
+    lastConversion = {
+      minute,
+      timeZone,
+      date: getDateInZone(minute, timeZone),
+    };
+  }
+  return lastConversion.date;
+}
+
 /** Returns the current instant, truncated to the minute. */
 export function useCurrentMinute() {
   return useSyncExternalStore(subscribeToClock, getCurrentMinute);
@@ -20,7 +38,7 @@ export function useCalendar() {
   const { t } = useTranslation();
   const timeZone = useCompany()?.timeZone ?? DEFAULT_TIME_ZONE;
   const today = useSyncExternalStore(subscribeToClock, () =>
-    getDateInZone(getCurrentMinute(), timeZone),
+    getToday(timeZone),
   );
 
   return useMemo(() => {

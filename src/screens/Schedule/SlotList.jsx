@@ -37,7 +37,8 @@ export function SlotList({ date, requests }) {
   const [drag, setDrag] = useState(null);
   const heightsByHour = useRef({}).current;
   const getSlotHour = request => getHourInZone(request.slotStart, timeZone);
-  const hours = getVisibleHours(requests.map(getSlotHour));
+  const slotHours = requests.map(getSlotHour);
+  const hours = getVisibleHours(slotHours);
 
   // `offsetY` is measured from the top of the request's own slot.
   function findTargetHour(request, offsetY) {
@@ -81,7 +82,7 @@ export function SlotList({ date, requests }) {
       <ErrorNotice error={error} />
       {hours.map(hour => {
         const slotRequests = requests.filter(
-          request => getSlotHour(request) === hour,
+          (_, index) => slotHours[index] === hour,
         );
         const isDragSource = slotRequests.some(
           request => request.id === drag?.requestId,

@@ -1,5 +1,9 @@
 import { View } from 'react-native';
-import { addDays, formatDateWithPattern, getDateInZone } from '#domain/time.js';
+import {
+  addDays,
+  formatDateWithPattern,
+  getInstantInZone,
+} from '#domain/time.js';
 import { AppText } from '../../components/AppText.jsx';
 import { Row } from '../../components/layout/Stack.jsx';
 import { Touchable } from '../../components/Touchable.jsx';
@@ -16,8 +20,10 @@ export function WeekStrip({ selectedDate, onSelect }) {
   const { today, timeZone, formatLongDate, formatRelativeDate } = useCalendar();
   const dates = DAY_OFFSETS.map(offset => addDays(selectedDate, offset));
   const { requests } = useScheduledRequests(dates[0], dates.at(-1));
-  const slotDates = requests.map(request =>
-    getDateInZone(request.slotStart, timeZone),
+  const dayStarts = dates.map(date => getInstantInZone(date, 0, timeZone));
+  const slotDates = requests.map(
+    ({ slotStart }) =>
+      dates[dayStarts.findLastIndex(dayStart => dayStart <= slotStart)],
   );
 
   return (
