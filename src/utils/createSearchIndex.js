@@ -4,6 +4,10 @@ function createSearchKey(text) {
   return convertToAsciiDigits(normalizeText(text));
 }
 
+function containsWords(key, words) {
+  return words.every(word => key.includes(word));
+}
+
 /**
  * Returns `searchRecords(records, query)`, which keeps the records whose `getSearchText(record)`
  * contains every word of `query`, ignoring case and accents. Each record is normalized once.
@@ -28,10 +32,16 @@ export function createSearchIndex(getSearchText) {
       keysByRecordList.set(records, records.map(getRecordKey));
     }
     const keys = keysByRecordList.get(records);
-    return records.filter(
-      (_, index) =>
+    // Without a JIT, a callback for each record costs more than its comparison.
+    const matches = [];
+    for (let index = 0; index < keys.length; index += 1) {
+      if (
         keys[index].includes(firstWord) &&
-        otherWords.every(word => keys[index].includes(word)),
-    );
+        (otherWords.length === 0 || containsWords(keys[index], otherWords))
+      ) {
+        matches.push(records[index]);
+      }
+    }
+    return matches;
   };
 }

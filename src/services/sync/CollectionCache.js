@@ -88,16 +88,18 @@ export class CollectionCache {
   async #loadEntries(cursor) {
     const storedKeys = await this.#cacheStorage.listKeys();
     for (const entry of this.#entriesByName.values()) {
-      const { collection, store } = entry;
-      const serverDocuments = await store.loadDocuments(
+      const { collection, store, list } = entry;
+      await store.loadDocuments(
         storedKeys,
         createRetentionFilter(collection, cursor),
+        documents => list.indexDocuments(documents),
       );
+      list.sortDocuments();
       const overlaidDocuments = this.#operationStore
         .getDocumentIds(collection.name)
         .map(id => this.#getVisibleDocument(entry, id, store.getDocument(id)));
       entry.isLoaded = true;
-      this.#publishChanges(entry, serverDocuments.concat(overlaidDocuments));
+      this.#publishChanges(entry, overlaidDocuments);
     }
   }
 

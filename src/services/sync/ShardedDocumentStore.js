@@ -1,5 +1,5 @@
 // Shards are read in batches so that parsing a large collection does not block input.
-const SHARDS_PER_READ = 32;
+const SHARDS_PER_READ = 16;
 
 function hashText(text) {
   let hash = 0;
@@ -22,8 +22,8 @@ export class ShardedDocumentStore {
     this.#shards = Array.from({ length: collection.shardCount }, () => []);
   }
 
-  /** Reads the shards among `storedKeys`, keeps the documents that satisfy `isRetained`, and returns them. */
-  async loadDocuments(storedKeys, isRetained) {
+  /** Reads the shards among `storedKeys`, keeps the documents that satisfy `isRetained`, and passes them to `onBatch`. */
+  async loadDocuments(storedKeys, isRetained, onBatch) {
     const unreadIndexes = [...this.#shards.keys()].filter(shardIndex =>
       storedKeys.has(this.#getShardKey(shardIndex)),
     );
@@ -35,8 +35,8 @@ export class ShardedDocumentStore {
       shardIndexes.forEach((shardIndex, batchIndex) => {
         this.#shards[shardIndex] = shards[batchIndex]?.filter(isRetained) ?? [];
       });
+      onBatch(shardIndexes.flatMap(shardIndex => this.#shards[shardIndex]));
     }
-    return this.#shards.flat();
   }
 
   getDocument(id) {

@@ -5,6 +5,7 @@ const MAX_INCREMENTAL_CHANGE_COUNT = 100;
 export class SortedDocumentList {
   documents = [];
   documentsById = new Map();
+  #documentsByKey = new Map();
   #collection;
 
   constructor(collection) {
@@ -14,8 +15,8 @@ export class SortedDocumentList {
   /** Inserts or replaces each document, or removes it if it has `isDeleted`. */
   applyChanges(changedDocuments) {
     if (changedDocuments.length > MAX_INCREMENTAL_CHANGE_COUNT) {
-      changedDocuments.forEach(document => this.#indexDocument(document));
-      this.documents = this.#sortDocuments();
+      this.indexDocuments(changedDocuments);
+      this.sortDocuments();
       return;
     }
 
@@ -32,30 +33,36 @@ export class SortedDocumentList {
     }
   }
 
+  /** Applies changes that `documents` shows after sortDocuments, so loading can proceed in batches. */
+  indexDocuments(changedDocuments) {
+    changedDocuments.forEach(document => this.#indexDocument(document));
+  }
+
+  sortDocuments() {
+    const sortedDocuments = [...this.#documentsByKey.keys()]
+      .sort()
+      .map(key => this.#documentsByKey.get(key));
+    this.documents = this.#collection.isDescending
+      ? sortedDocuments.reverse()
+      : sortedDocuments;
+  }
+
   #indexDocument(document) {
+    const previousDocument = this.documentsById.get(document.id);
+    if (previousDocument) {
+      this.#documentsByKey.delete(this.#getUniqueKey(previousDocument));
+    }
     if (document.isDeleted) {
       this.documentsById.delete(document.id);
     } else {
       this.documentsById.set(document.id, document);
+      this.#documentsByKey.set(this.#getUniqueKey(document), document);
     }
   }
 
   // Hermes compares precomputed keys about 40 times faster than it runs localeCompare.
   #getUniqueKey(document) {
     return `${this.#collection.getSortKey(document)}\0${document.id}`;
-  }
-
-  #sortDocuments() {
-    const documentsByKey = new Map();
-    this.documentsById.forEach(document =>
-      documentsByKey.set(this.#getUniqueKey(document), document),
-    );
-    const sortedDocuments = [...documentsByKey.keys()]
-      .sort()
-      .map(key => documentsByKey.get(key));
-    return this.#collection.isDescending
-      ? sortedDocuments.reverse()
-      : sortedDocuments;
   }
 
   #findSortedIndex(document) {
