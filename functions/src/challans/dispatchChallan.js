@@ -27,13 +27,16 @@ export const dispatchChallan = {
     assertStatus(challan, ['draft']);
     assertBaseVersion(challan, baseVersion);
 
-    // The sequence and the items are read here so that one round trip serves the whole dispatch.
-    const [request, customer, company] = await transaction.getDocumentsByPath([
-      `deliveryRequests/${challan.requestId}`,
-      `partners/${challan.customerId}`,
-      'appConfig/company',
-      getSequencePath(context, NUMBER_PREFIX),
-      ...challan.lines.map(line => `stockItems/${line.itemId}`),
+    // The sequence, the items and the other drafts are read together, to wait for Firestore once.
+    const [[request, customer, company]] = await Promise.all([
+      transaction.getDocumentsByPath([
+        `deliveryRequests/${challan.requestId}`,
+        `partners/${challan.customerId}`,
+        'appConfig/company',
+        getSequencePath(context, NUMBER_PREFIX),
+        ...challan.lines.map(line => `stockItems/${line.itemId}`),
+      ]),
+      deleteDraftChallans(transaction, challan.requestId, challanId),
     ]);
     assertStatus(request, REQUEST_SOURCE_STATUSES.dispatch);
     const items = await transaction.requireDocuments(
@@ -49,7 +52,6 @@ export const dispatchChallan = {
       refType: 'challan',
       refId: challanId,
     });
-    await deleteDraftChallans(transaction, request.id, challanId);
     writeRequest(
       context,
       request,
