@@ -12,7 +12,7 @@ import { SyncEngine } from './SyncEngine.js';
 
 // The sync layer owns freshness, retries and connectivity. Structural sharing would compare
 // whole collections on every change.
-const QUERY_CLIENT_OPTIONS = {
+export const QUERY_CLIENT_OPTIONS = {
   defaultOptions: {
     queries: {
       staleTime: Infinity,
