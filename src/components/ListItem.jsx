@@ -61,7 +61,7 @@ export function ListItem({
               <AppText
                 variant="bodySmall"
                 color="textTertiary"
-                numberOfLines={2}
+                numberOfLines={3}
                 style={styles.text}
               >
                 {subtitle}

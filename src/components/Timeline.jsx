@@ -112,5 +112,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   description: { flexShrink: 1 },
   spacedText: { paddingBottom: SPACING.lg },
-  time: { paddingTop: 2 },
+  time: { flexShrink: 0, paddingTop: 2 },
 }));

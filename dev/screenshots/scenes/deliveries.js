@@ -110,8 +110,11 @@ export default [
   {
     name: 'schedule-empty',
     login: 'warehouse',
-    isEmptyCompany: true,
-    showScreen: phone => openSegment(phone, 'Schedule'),
+    async showScreen(phone) {
+      await openSegment(phone, 'Schedule');
+      // The last day of the strip has no deliveries.
+      await phone.pressButton(/^\w+day, \d/);
+    },
   },
   {
     name: 'schedule-drag',

@@ -10,8 +10,8 @@ export default {
     openList: 'Open the list',
     updated: 'Updated {{time}}',
     waitingHours_zero: 'Waiting under 1 h',
-    waitingHours: 'Oldest waiting {{count}} h',
-    waitingDays: 'Oldest waiting {{count}} d',
+    waitingHours: 'Oldest waiting {{count}}\u00a0h',
+    waitingDays: 'Oldest waiting {{count}}\u00a0d',
     clearTitle: 'No items need attention',
     clearMessage:
       'Approvals, stock, deliveries, QC and visits are all on track.',

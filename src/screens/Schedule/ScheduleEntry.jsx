@@ -92,7 +92,7 @@ export function ScheduleEntry({
           <AppText
             variant="bodyStrong"
             color={isDragging ? 'onPrimary' : 'textPrimary'}
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.name}
           >
             {customerName}
@@ -102,7 +102,6 @@ export function ScheduleEntry({
         <AppText
           variant="bodySmall"
           color={isDragging ? 'onPrimary' : 'textTertiary'}
-          numberOfLines={1}
         >
           {isDragging
             ? t('schedule.releaseToMove', { time: formatHour(targetHour) })

@@ -30,7 +30,7 @@ function CardFooter({ icon, text, children }) {
       <AppText
         variant="bodySmall"
         color="textSecondary"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.footerText}
       >
         {text}
