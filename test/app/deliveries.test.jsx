@@ -13,6 +13,7 @@ import {
 } from '../support/backend.js';
 import {
   createDispatchedChallan,
+  createRequest,
   createRequestScenario,
 } from '../support/fixtures.js';
 import { launchAppAs } from '../support/renderApp.jsx';
@@ -135,6 +136,25 @@ test('changes a slot with the time picker', async () => {
   expect(await readDocument(`deliveryRequests/${request.id}`)).toMatchObject({
     slotStart: getTodaySlot(14),
   });
+});
+
+test('shows the fourth delivery of a slot on demand', async () => {
+  const slotStart = getTodaySlot(10);
+  const { staff, request } = await createRequestScenario('scheduled', {
+    slotStart,
+  });
+  for (let requestCount = 1; requestCount < 4; requestCount += 1) {
+    await createRequest(staff, request);
+  }
+  await launchAppAs(staff.warehouse);
+  await selectTab('Logistics');
+  await selectTab('Schedule');
+
+  await pressButton('Show 1 more');
+
+  expect(
+    screen.getAllByRole('button', { name: /^Change the slot/ }),
+  ).toHaveLength(4);
 });
 
 test('marks a challan delivered with the receiver and an uploaded photo', async () => {

@@ -56,6 +56,7 @@ export default {
     title: 'Schedule',
     emptyTitle: 'No deliveries on this day',
     emptyMessage: 'An approved request appears here once it has a slot.',
+    showMore: 'Show {{count}} more',
     freeSlot: 'Free slot',
     unscheduled: 'Unscheduled',
     approvedCount: '{{count}} approved',

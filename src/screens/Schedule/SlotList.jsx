@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { findVehicleConflict } from '#domain/requests.js';
 import { getHourInZone, getInstantInZone } from '#domain/time.js';
 import { AppText } from '../../components/AppText.jsx';
+import { Button } from '../../components/Button.jsx';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice.jsx';
 import { Column, Row } from '../../components/layout/Stack.jsx';
 import { useAuthorization } from '../../hooks/useAuthorization.js';
@@ -15,6 +16,8 @@ import { ScheduleEntry } from './ScheduleEntry.jsx';
 
 export const FIRST_WORKING_HOUR = 9;
 const LAST_WORKING_HOUR = 17;
+// Dragging needs the height of every slot, so the day is capped instead of virtualized.
+const COLLAPSED_ENTRY_COUNT = 3;
 
 /** Returns the working hours, extended to include every hour in `usedHours`. */
 function getVisibleHours(usedHours) {
@@ -35,6 +38,7 @@ export function SlotList({ date, requests }) {
   const scheduleRequest = useScheduleRequest();
   const { runOperation, runningAction, error } = useOperationAction();
   const [drag, setDrag] = useState(null);
+  const [expandedHour, setExpandedHour] = useState(null);
   const heightsByHour = useRef({}).current;
   const getSlotHour = request => getHourInZone(request.slotStart, timeZone);
   const slotHours = requests.map(getSlotHour);
@@ -63,6 +67,7 @@ export function SlotList({ date, requests }) {
     setDrag(null);
     const targetHour = findTargetHour(request, offsetY);
     if (targetHour !== getSlotHour(request)) {
+      setExpandedHour(targetHour);
       const payload = {
         requestId: request.id,
         baseVersion: request.contentVersion,
@@ -84,6 +89,11 @@ export function SlotList({ date, requests }) {
         const slotRequests = requests.filter(
           (_, index) => slotHours[index] === hour,
         );
+        const visibleRequests =
+          hour === expandedHour
+            ? slotRequests
+            : slotRequests.slice(0, COLLAPSED_ENTRY_COUNT);
+        const hiddenCount = slotRequests.length - visibleRequests.length;
         const isDragSource = slotRequests.some(
           request => request.id === drag?.requestId,
         );
@@ -118,7 +128,7 @@ export function SlotList({ date, requests }) {
                 isDropTarget && styles.dropTarget,
               ]}
             >
-              {slotRequests.map(request => (
+              {visibleRequests.map(request => (
                 <ScheduleEntry
                   key={request.id}
                   request={request}
@@ -138,6 +148,14 @@ export function SlotList({ date, requests }) {
                   onDrop={offsetY => handleDrop(request, offsetY)}
                 />
               ))}
+              {hiddenCount > 0 && (
+                <Button
+                  label={t('schedule.showMore', { count: hiddenCount })}
+                  variant="surface"
+                  isCompact
+                  onPress={() => setExpandedHour(hour)}
+                />
+              )}
               {slotRequests.length === 0 && (
                 <AppText
                   variant="bodySmall"
