@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request as createHttpRequest } from 'node:http';
 import { decodeSnapshot } from '#domain/documentFields.js';
 import { callHandler } from '../../dev/callHandler.js';
 import { getClientSettings, PROJECT_ID } from '../../dev/emulatorSettings.js';
@@ -17,25 +19,27 @@ if (!FIRESTORE_EMULATOR_HOST || !FIREBASE_AUTH_EMULATOR_HOST) {
 
 export const adminServices = createAdminServices({ projectId: PROJECT_ID });
 
-// A render can block the event loop for longer than an emulator keeps an idle connection open.
-const CONNECTION_HEADERS = { Connection: 'close' };
 const MAX_ERASE_ATTEMPT_COUNT = 30;
 
+// Not fetch: its pool outlives a test file, and holds sockets that the emulator closed while the
+// next file was loading.
+async function sendDeleteRequest(url) {
+  const request = createHttpRequest(url, { method: 'DELETE', agent: false });
+  const [response] = await once(request.end(), 'response');
+  await once(response.resume(), 'end');
+  return response.statusCode;
+}
+
 // An erase fails while a transaction that the previous test abandoned still holds its locks.
-async function sendDeleteRequest(url, attemptNumber = 1) {
-  const response = await fetch(url, {
-    method: 'DELETE',
-    headers: CONNECTION_HEADERS,
-  });
-  if (response.ok) {
+async function eraseResource(url, attemptNumber = 1) {
+  const statusCode = await sendDeleteRequest(url);
+  if (statusCode === 200) {
     return;
   }
   if (attemptNumber === MAX_ERASE_ATTEMPT_COUNT) {
-    throw new Error(
-      `DELETE ${url} answered ${response.status}: ${await response.text()}`,
-    );
+    throw new Error(`DELETE ${url} answered HTTP status ${statusCode}.`);
   }
-  await sendDeleteRequest(url, attemptNumber + 1);
+  await eraseResource(url, attemptNumber + 1);
 }
 
 export async function eraseEmulators() {
@@ -43,7 +47,7 @@ export async function eraseEmulators() {
     `http://${FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`,
     `http://${FIREBASE_AUTH_EMULATOR_HOST}/emulator/v1/projects/${PROJECT_ID}/accounts`,
   ];
-  await Promise.all(urls.map(url => sendDeleteRequest(url)));
+  await Promise.all(urls.map(url => eraseResource(url)));
 }
 
 /** Gives each test an empty database. With `isShared`, it is erased once for the whole file. */
@@ -81,7 +85,6 @@ export function fetchFunction(
   return fetch(getFunctionUrl(getClientSettings(), path), {
     ...requestOptions,
     headers: {
-      ...CONNECTION_HEADERS,
       ...headers,
       ...(bearerToken && { Authorization: `Bearer ${bearerToken}` }),
     },
